@@ -1,0 +1,2 @@
+/** On a phone the navigator already hears the back button and gesture. */
+export const catchBrowserBack = () => () => {};

@@ -1,0 +1,7 @@
+import {PixelRatio} from 'react-native';
+
+/** A style length that follows the user's text size. A phone scales text by itself. */
+export const scalable = (points) => points;
+
+/** 1 at the usual text size, 2 at 200%. */
+export const textScale = () => PixelRatio.getFontScale();
