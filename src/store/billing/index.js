@@ -1,0 +1,3 @@
+import {reducer} from './slice';
+
+export default {reducer, outlivesErasing: true};

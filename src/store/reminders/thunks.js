@@ -1,0 +1,6 @@
+import {changeSettings} from '../settings/thunks';
+
+export const switchNotifications = (notificationsOn) =>
+  changeSettings({notificationsOn});
+
+export const replanReminders = () => async () => {};
