@@ -1,0 +1,35 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {size} from '../../../assets/styles';
+
+const styles = StyleSheet.create({
+  target: {minHeight: size.target, minWidth: size.target},
+  dimmed: {opacity: 0.55},
+});
+
+/** The base of every control: large enough for a thumb, and shows that it was pressed. */
+export default function Tappable({
+  role = 'button',
+  style,
+  onPress,
+  disabled,
+  ...rest
+}) {
+  // The browser build presses on Space only for buttons.
+  const onKeyDown = (event) => {
+    if (event.key === ' ' && role !== 'button' && !disabled) {
+      event.preventDefault();
+      onPress();
+    }
+  };
+  return (
+    <Pressable
+      {...{role, onPress, onKeyDown, disabled}}
+      style={({pressed}) => [
+        styles.target,
+        style,
+        (pressed || disabled) && styles.dimmed,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import {useEffect, useLayoutEffect, useRef} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectFlowScreen} from '../../store/app/flow';
+import {screenReached} from '../../store/app/slice';
+import {SCREENS, TABS} from '../../variables/routes';
+import {Feedback, Player} from './screens';
+
+export const stackWith = (tabs, name) =>
+  name ? {index: 1, routes: [tabs, {name}]} : {index: 0, routes: [tabs]};
+
+/** Keeps the navigator where the store says that the user is. */
+export default function StoreDirections({navigator}) {
+  const dispatch = useDispatch();
+  const flowScreen = useSelector(selectFlowScreen);
+  const destination = useSelector((state) => state.app.destination);
+  const cardOpen = useSelector((state) => state.suggestion.open);
+  const shown = useRef(flowScreen);
+
+  useLayoutEffect(() => {
+    if (shown.current === flowScreen) {
+      return;
+    }
+    shown.current = flowScreen;
+    if (flowScreen) {
+      navigator.resetRoot(
+        stackWith(navigator.getRootState().routes[0], flowScreen),
+      );
+    } else {
+      navigator.navigate(SCREENS.tabs, {screen: TABS.now}, {pop: true});
+    }
+  }, [navigator, flowScreen]);
+
+  useEffect(() => {
+    if (destination && !flowScreen) {
+      dispatch(screenReached());
+      navigator.navigate(destination.name, destination.params, {pop: true});
+    }
+  }, [dispatch, navigator, destination, flowScreen]);
+
+  // The next screen's code loads while the user reads this one.
+  useEffect(() => {
+    if (flowScreen === SCREENS.player) {
+      Feedback.preload();
+    } else if (cardOpen || flowScreen === SCREENS.windDown) {
+      Player.preload();
+    }
+  }, [flowScreen, cardOpen]);
+
+  return null;
+}

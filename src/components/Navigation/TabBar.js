@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {gap, size, themedStyles} from '../../assets/styles';
+import {TABS} from '../../variables/routes';
+import Copy from '../Common/Copy';
+import Glyph from '../Common/Glyph';
+import Tappable from '../Common/Tappable';
+
+const ICONS = {
+  [TABS.now]: ['pause-circle-outline', 'pause-circle'],
+  [TABS.experiments]: ['flask-outline', 'flask'],
+  [TABS.review]: ['calendar-week-outline', 'calendar-week'],
+  [TABS.settings]: ['cog-outline', 'cog'],
+};
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    borderTopWidth: size.hairline,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingTop: gap.small,
+    paddingBottom: gap.tight,
+  },
+  // As in the system's own tab bars, labels keep their size; iOS enlarges one on a long press.
+  label: {fontSize: 14, lineHeight: 19},
+}));
+
+export default function TabBar({state, navigation, insets}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({key, name}, index) => {
+          const selected = index === state.index;
+          const tone = selected ? 'accent' : 'muted';
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              aria-label={label}
+              aria-selected={selected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}>
+              <Glyph name={ICONS[name][Number(selected)]} tone={tone} />
+              <Copy tone={tone} allowFontScaling={false} style={styles.label}>
+                {label}
+              </Copy>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+export default {
+  title: 'Time for a break',
+  minutes: 'How long do you have?',
+  locked: 'Locked. Opens the one-time unlock.',
+  seated: {
+    label: 'Seated',
+    hint: 'I need to stay in my seat',
+    leavesNothing: 'With Seated on, nothing is left for this time.',
+    relax: 'Include standing breaks',
+  },
+  silence: {
+    label: 'Silence',
+    hint: 'No sound, nothing conspicuous',
+    leavesNothing: 'With Silence on, nothing is left for this time.',
+    relax: 'Include breaks with sound',
+  },
+  allPaused:
+    'Every break that fits these minutes and settings is paused this week.',
+  bringBack: 'Resume “{{title}}”',
+  context: 'What is going on? (optional)',
+  suggest: 'Suggest',
+  another: 'Another',
+  askAi: 'Ask AI',
+  notThisWeek: 'Not this week',
+  setAside_one: '“{{title}}” is paused for the rest of this week.',
+  setAside_other: '“{{title}}” is paused for this weekend and next week.',
+  undo: 'Undo',
+  wrapped:
+    'You have seen all the breaks that fit. Starting again from the first.',
+  steps: 'See the steps',
+  windDown: 'Wind down (3 min)',
+  facts: {
+    seated: 'Seated',
+    standing: 'Out of your seat',
+    quiet: 'Works in silence',
+    noticeable: 'Best in private',
+  },
+  kinds: {
+    eyes: 'A rest for your eyes',
+    neck: 'Easy on your neck and shoulders',
+    hands: 'A change for your hands',
+    back: 'Something for your back',
+    standing: 'A reason to get up',
+    breath: 'Time with your breath',
+    senses: 'A return to your senses',
+    attention: 'A rest for your attention',
+    task: 'One small, practical thing',
+  },
+  fits: {
+    desk: 'desk work',
+    conversation: 'a demanding conversation',
+    lateWork: 'working late',
+    shift: 'a shift',
+    caregiving: 'a gap in caregiving',
+    beforeBed: 'the time before bed',
+  },
+  why: {
+    context: '{{kind}}, picked for {{fit}}.',
+    turn: '{{kind}}, as a change from last time.',
+    fit: '{{kind}}, and it fits your time and settings.',
+    reminder: '{{kind}}, from your reminder.',
+  },
+  shorter: {
+    nearest:
+      'Nothing fits {{asked}} min, so this one is shorter: {{minutes}} min.',
+    decided: 'Shorter this week, as you decided: {{minutes}} min.',
+    instead:
+      'This has one length. For a shorter one, try “{{title}}” ({{minutes}} min).',
+  },
+};
