@@ -1,0 +1,116 @@
+export const PHONE = {
+  viewport: {width: 390, height: 844},
+  locale: 'en-GB',
+  timezoneId: 'Europe/Berlin',
+};
+
+/** A Wednesday morning. */
+export const USUAL_TIME = '2027-01-13T10:00:00+01:00';
+
+/** The app as a user meets it, for the browser flows and the benchmarks. */
+export class AppPage {
+  constructor(page) {
+    this.page = page;
+    this.timer = page.getByRole('timer');
+    this.stepText = page.getByTestId('step-text');
+    this.actionTitle = page.getByTestId('action-title').filter({visible: true});
+  }
+
+  control(role, name) {
+    return this.page.getByRole(role, {name, exact: true});
+  }
+
+  button(name) {
+    return this.control('button', name);
+  }
+
+  text(words) {
+    return this.page.getByText(words).filter({visible: true});
+  }
+
+  press(name) {
+    return this.button(name).click();
+  }
+
+  choose(name) {
+    return this.control('radio', name).click();
+  }
+
+  toggle(name) {
+    return this.control('switch', name).click();
+  }
+
+  openTab(name) {
+    return this.control('tab', name).click();
+  }
+
+  /** Loads the app with a clock that starts at `time` and runs on. With `time: null` it is the real one. */
+  async launch({path = '/', time = USUAL_TIME, standIns} = {}) {
+    if (time) {
+      await this.page.clock.install({time: new Date(time)});
+    }
+    if (standIns) {
+      await this.page.addInitScript(
+        (value) => Object.assign(globalThis, {standIns: value}),
+        standIns,
+      );
+    }
+    await this.page.goto(path);
+  }
+
+  /** A first launch, through onboarding to Now. */
+  async begin(options) {
+    await this.launch(options);
+    await this.press('Accept');
+    await this.button('Suggest').waitFor();
+  }
+
+  async startSuggested() {
+    await this.press('Suggest');
+    await this.press('Start');
+    await this.timer.waitFor();
+  }
+
+  /** Presses Suggest, then Another until the card shows this title. */
+  async findOffer(title) {
+    await this.press('Suggest');
+    const seen = new Set();
+    for (
+      let shown;
+      (shown = await this.actionTitle.textContent()) !== title;
+      seen.add(shown)
+    ) {
+      if (seen.has(shown)) {
+        throw new Error(`"${title}" is not on offer`);
+      }
+      await this.press('Another');
+    }
+  }
+
+  skipSeconds(seconds) {
+    return this.page.clock.fastForward(seconds * 1000);
+  }
+
+  /** Sends the app to the background, or brings it back. */
+  setVisible(visible) {
+    return this.page.evaluate(
+      (value) => {
+        Object.defineProperty(document, 'visibilityState', {
+          value,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      visible ? 'visible' : 'hidden',
+    );
+  }
+
+  /** The browser's own text size setting. Call it before `launch`. */
+  async setTextScale(scale) {
+    const browser = await this.page.context().newCDPSession(this.page);
+    await browser.send('Page.enable');
+    await browser.send('Page.setFontSizes', {
+      fontSizes: {standard: 16 * scale},
+    });
+  }
+}

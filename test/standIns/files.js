@@ -1,0 +1,3 @@
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  mkdir: jest.fn(async () => {}),
+}));
