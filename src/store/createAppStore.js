@@ -23,9 +23,11 @@ export function createAppStore() {
         .map(([name, domain]) => [name, erasable(domain)]),
     ),
     middleware: (defaults) =>
-      defaults({immutableCheck: false, serializableCheck: false}).prepend(
-        listeners.middleware,
-      ),
+      defaults({
+        thunk: {extraArgument: {domains: DOMAINS}},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
     // A browser extension must not be able to read the user's words.
     devTools: false,
   });

@@ -22,6 +22,7 @@ import windDown from './windDown';
  * @property {(listen: Function) => void} [listen] given `startListening`, once a store
  * @property {Function} [restore] a thunk creator, awaited in the order below before the first screen
  * @property {Function} [resume] a thunk creator, run once the first screen is up
+ * @property {Function} [erase] a thunk creator, awaited once "Delete all data" has emptied the tables; it may run twice
  * @property {boolean} [outlivesErasing] keeps its state through "Delete all data"
  */
 
