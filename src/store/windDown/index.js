@@ -1,12 +1,13 @@
 import {selectForeground} from '../app/slice';
 import {changed} from '../events';
-import {reviewVisit} from './thunks';
+import {restartWait, reviewVisit} from './thunks';
 
 export default {
   restore: reviewVisit,
   listen: (listen) =>
     listen({
       predicate: changed(selectForeground),
-      effect: (action, {dispatch}) => dispatch(reviewVisit()),
+      effect: (action, {dispatch, getState}) =>
+        dispatch(selectForeground(getState()) ? reviewVisit() : restartWait()),
     }),
 };

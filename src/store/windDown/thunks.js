@@ -1,5 +1,6 @@
 import {scriptFor, visitHasLapsed} from '../../rules/windDown';
 import {WIND_DOWN_ID} from '../../variables/enums';
+import {selectForeground} from '../app/slice';
 import {selectBreakIsActive} from '../session/selectors';
 import {startBreak} from '../session/thunks';
 import {changeSettings} from '../settings/thunks';
@@ -27,13 +28,21 @@ export const openWindDown = () => async (dispatch, getState) => {
   }
 };
 
-/** As the user leaves or returns: closes a step 1 that has waited too long, else restarts its wait. */
-export const reviewVisit = () => async (dispatch, getState) => {
+export const restartWait = () => async (dispatch, getState) => {
   const visit = selectVisit(getState());
   if (visit) {
+    await dispatch(chooseScript(visit.script));
+  }
+};
+
+/** As the user comes back: closes a step 1 that has waited too long. */
+export const reviewVisit = () => async (dispatch, getState) => {
+  const state = getState();
+  const visit = selectVisit(state);
+  if (visit && selectForeground(state)) {
     const over =
-      visitHasLapsed(visit, Date.now()) || selectBreakIsActive(getState());
-    await dispatch(over ? leaveWindDown() : chooseScript(visit.script));
+      visitHasLapsed(visit, Date.now()) || selectBreakIsActive(state);
+    await dispatch(over ? leaveWindDown() : restartWait());
   }
 };
 
