@@ -91,6 +91,13 @@ export class AppPage {
     return this.page.clock.fastForward(seconds * 1000);
   }
 
+  /** Stops the date this many seconds on, for exact readings. Timers keep running. */
+  async holdClock(seconds = 0) {
+    this.heldAtMs ??= await this.page.evaluate(() => Date.now());
+    this.heldAtMs += seconds * 1000;
+    await this.page.clock.setFixedTime(this.heldAtMs);
+  }
+
   /** Sends the app to the background, or brings it back. */
   setVisible(visible) {
     return this.page.evaluate(
