@@ -1,20 +1,31 @@
 // The parts that scripts are written in. rules/pacing.js fits them to a duration.
 
 /**
- * Steps that stay together.
+ * One step, or a left and a right one.
  *
  * @typedef {object} Block
  * @property {{text: string, sec: number, side?: string, breath?: object}[]} steps
- * @property {boolean} [exact] never stretched
+ * @property {'never'|'slightly'|'freely'} stretches how it takes spare time
  * @property {number} [fromMin] left out of shorter breaks
- * @property {boolean} [repeats] played only, and again and again, as time allows
  */
 
-/** One step of at least `sec` seconds. */
-export const step = (text, sec) => ({steps: [{text, sec}]});
+/** Something to do that takes about `sec` seconds. */
+export const step = (text, sec) => ({
+  steps: [{text, sec}],
+  stretches: 'slightly',
+});
 
-/** A step whose words name its length or a count. */
-export const timed = (text, sec) => ({...step(text, sec), exact: true});
+/** Something that is comfortable for any length of time, such as resting or strolling. */
+export const linger = (text, sec) => ({
+  steps: [{text, sec}],
+  stretches: 'freely',
+});
+
+/** A step whose words name its length. */
+export const timed = (text, sec) => ({
+  steps: [{text, sec}],
+  stretches: 'never',
+});
 
 /** Left, then right, for the same time. */
 export const sides = (left, right, sec) => ({
@@ -22,27 +33,18 @@ export const sides = (left, right, sec) => ({
     {text: left, sec, side: 'left'},
     {text: right, sec, side: 'right'},
   ],
+  stretches: 'slightly',
 });
 
 /** Whole breaths, shown by the pacer. Each starts in and ends out. */
 export const breaths = (text, cycles, inSec, outSec) => ({
   steps: [{text, sec: cycles * (inSec + outSec), breath: {inSec, outSec}}],
-  exact: true,
-});
-
-/** Blocks that make sense only together, such as a move and its release. */
-export const together = (...blocks) => ({
-  steps: blocks.flatMap((block) => block.steps),
-  exact: blocks.some((block) => block.exact),
+  stretches: 'never',
 });
 
 /** Blocks for breaks of `fromMin` minutes and longer. */
 export const from = (fromMin, ...blocks) =>
-  blocks.flat().map((block) => ({fromMin, ...block}));
-
-/** Blocks that fill the time left over, in turn. At most one group a script. */
-export const rounds = (...blocks) =>
-  blocks.flat().map((block) => ({...block, repeats: true}));
+  blocks.map((block) => ({...block, fromMin}));
 
 /**
  * @typedef {object} Action

@@ -8,54 +8,57 @@
  * @property {string} [phase] one of WIND_DOWN_PHASES
  */
 
+// Any longer, and a movement would turn into a hold.
+const SLIGHT_STRETCH = 0.5;
+
+const stepsOf = (blocks) => blocks.flatMap((block) => block.steps);
+
 const lengthSec = (blocks) =>
-  blocks.flatMap((block) => block.steps).reduce((sum, {sec}) => sum + sec, 0);
+  stepsOf(blocks).reduce((sum, {sec}) => sum + sec, 0);
 
-function fillWithRounds(round, spareSec) {
-  const played = [];
-  while (round.length > 0) {
-    const next = round[played.length % round.length];
-    spareSec -= lengthSec([next]);
-    if (spareSec < 0) {
-      break;
+const stretchingSec = (blocks, how) =>
+  lengthSec(blocks.filter(({stretches}) => stretches === how));
+
+/** Shares time among the blocks that stretch in one way. Both steps of a pair gain the same. */
+function share(spareSec, blocks, how) {
+  let waitingSec = stretchingSec(blocks, how);
+  return blocks.map((block) => {
+    if (block.stretches !== how) {
+      return block;
     }
-    played.push(next);
-  }
-  return played;
-}
-
-function chooseBlocks(script, minutes) {
-  const offered = script.filter(({fromMin = 0}) => fromMin <= minutes);
-  const blocks = offered.filter((block) => !block.repeats);
-  const round = offered.filter((block) => block.repeats);
-  const played = fillWithRounds(round, minutes * 60 - lengthSec(blocks));
-  blocks.splice(offered.indexOf(round[0]), 0, ...played);
-  return blocks;
+    const [{sec}] = block.steps;
+    const extraSec = Math.floor((sec * spareSec) / waitingSec);
+    spareSec -= extraSec * block.steps.length;
+    waitingSec -= sec * block.steps.length;
+    const steps = block.steps.map((step) => ({...step, sec: sec + extraSec}));
+    return {...block, steps};
+  });
 }
 
 /**
- * Fits a script to a duration, in whole seconds. Spare time stretches the
- * steps in proportion, which keeps left and right equal, and the close takes
- * what rounding leaves.
+ * Fits a script to a duration, in whole seconds. Spare time stretches the steps
+ * in proportion, until ordinary ones are half as long again. Lingering steps
+ * take the rest, and the close takes whatever is still left.
  *
+ * @param {import('../content/script.js').Block[]} script
  * @returns {PacedStep[]}
  */
 export function pace(script, minutes) {
-  const blocks = chooseBlocks(script, minutes);
-  let spareSec = minutes * 60 - lengthSec(blocks);
-  let elasticSec = lengthSec(blocks.filter((block) => !block.exact));
-  const plan = [];
-  let startSec = 0;
-  for (const block of blocks) {
-    const stretch = block.exact ? 0 : spareSec / elasticSec;
-    for (const step of block.steps) {
-      const extraSec = Math.floor(step.sec * stretch);
-      plan.push({...step, startSec, sec: step.sec + extraSec});
-      startSec += step.sec + extraSec;
-      spareSec -= extraSec;
-      elasticSec -= block.exact ? 0 : step.sec;
-    }
-  }
-  plan[plan.length - 1].sec += spareSec;
+  const spareSec = (blocks) => minutes * 60 - lengthSec(blocks);
+  const chosen = script.filter(({fromMin = 0}) => fromMin <= minutes);
+  const ordinarySec = stretchingSec(chosen, 'slightly');
+  const stretch = Math.min(
+    SLIGHT_STRETCH,
+    spareSec(chosen) / (ordinarySec + stretchingSec(chosen, 'freely')),
+  );
+  const eased = share(Math.floor(ordinarySec * stretch), chosen, 'slightly');
+  const filled = share(spareSec(eased), eased, 'freely');
+
+  let endSec = 0;
+  const plan = stepsOf(filled).map((step) => {
+    endSec += step.sec;
+    return {...step, startSec: endSec - step.sec};
+  });
+  plan[plan.length - 1].sec += spareSec(filled);
   return plan;
 }

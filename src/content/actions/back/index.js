@@ -1,0 +1,4 @@
+import chairRest from './chairRest.js';
+import slumpAndRise from './slumpAndRise.js';
+
+export default [slumpAndRise, chairRest];
