@@ -1,0 +1,22 @@
+import {useState} from 'react';
+import {buyUnlock, restoreUnlock} from '../store/billing/thunks';
+import useAttempt from './useAttempt';
+
+/** Buying and restoring, one at a time, with the last `outcome` or `failure` for a PurchaseNote. */
+export default function usePurchase() {
+  const {attempt, busy, failure} = useAttempt();
+  const [last, setLast] = useState({});
+  const asking = (request) => () =>
+    attempt(async (dispatch) => {
+      setLast({request});
+      setLast({request, outcome: await dispatch(request())});
+    });
+  return {
+    buy: asking(buyUnlock),
+    restore: asking(restoreUnlock),
+    buying: busy && last.request === buyUnlock,
+    restoring: busy && last.request === restoreUnlock,
+    outcome: last.outcome,
+    failure,
+  };
+}
