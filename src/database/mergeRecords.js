@@ -1,0 +1,81 @@
+import {isActive} from '../rules/sessionClock';
+import {findDeletedExperimentIds} from './experiments';
+import {findLastStarted} from './sessions';
+
+// What makes two records the same one. A break has one feeling, whatever its id.
+const KEYS = {
+  sessions: ['id'],
+  feedback: ['sessionId'],
+  experiments: ['id'],
+  decisions: ['weekStart', 'actionId'],
+  planPauses: ['date'],
+  reminders: ['actionId'],
+};
+
+/**
+ * Adds rows, and replaces those that are older here. All go in one statement,
+ * since each call crosses to another thread. Resolves to how many it changed.
+ */
+async function mergeRows(db, table, rows) {
+  const described = await db.getAllAsync(`PRAGMA table_info(${table})`);
+  const columns = described.map(({name}) => name);
+  const updates = columns
+    .filter((name) => name !== 'id')
+    .map((name) => `${name} = excluded.${name}`);
+  const {changes} = await db.runAsync(
+    `INSERT INTO ${table} (${columns})
+     SELECT ${columns.map((name, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
+     ON CONFLICT (${KEYS[table]}) DO UPDATE SET ${updates} WHERE excluded.updatedAt > updatedAt
+     ON CONFLICT DO NOTHING`,
+    [JSON.stringify(rows.map((row) => columns.map((name) => row[name])))],
+  );
+  return changes;
+}
+
+// Which of a file's records may come in. Feedback is judged once the sessions are in.
+const ADMIT = {
+  async sessions(db, sessions) {
+    const last = await findLastStarted(db);
+    const underWayId = isActive(last) && last.id;
+    return sessions
+      .filter((session) => !isActive(session) && session.id !== underWayId)
+      .map((session) => ({...session, bankedMs: session.actualSec * 1000}));
+  },
+  async feedback(db, feedback) {
+    const strays = await db.getAllAsync(
+      `SELECT key FROM json_each(?) WHERE NOT EXISTS
+       (SELECT 1 FROM sessions WHERE sessions.id = value AND status IN ('completed', 'endedEarly'))`,
+      [JSON.stringify(feedback.map(({sessionId}) => sessionId))],
+    );
+    const places = new Set(strays.map(({key}) => key));
+    return feedback.filter((record, place) => !places.has(place));
+  },
+  async experiments(db, experiments) {
+    const deleted = await findDeletedExperimentIds(db);
+    return experiments.filter(({id}) => !deleted.has(id));
+  },
+};
+
+/**
+ * Merges an export's records, by table, into those stored. The newer of two wins.
+ *
+ * @returns {Promise<{changed: number, leftOut: Object<string, number>}>}
+ */
+export async function mergeRecords(db, records) {
+  const outcome = {changed: 0, leftOut: {}};
+  for (const table of Object.keys(KEYS)) {
+    const offered = records[table];
+    const admitted = (await ADMIT[table]?.(db, offered)) ?? offered;
+    outcome.changed += await mergeRows(db, table, admitted);
+    if (admitted.length < offered.length) {
+      outcome.leftOut[table] = offered.length - admitted.length;
+    }
+  }
+  await db.execAsync(
+    `UPDATE sessions SET experimentId = NULL
+     WHERE experimentId IS NOT NULL AND experimentId NOT IN (SELECT id FROM experiments);
+     UPDATE experiments SET sessionId = NULL
+     WHERE sessionId IS NOT NULL AND sessionId NOT IN (SELECT id FROM sessions);`,
+  );
+  return outcome;
+}
