@@ -1,3 +1,10 @@
+import {useSelector} from 'react-redux';
+import {selectExperiment} from '../../store/experiments/slice';
+import Draft from './_Partials/Draft';
+import Observation from './_Partials/Observation';
+
 export default function Experiment() {
-  return null;
+  const experiment = useSelector(selectExperiment);
+  const Steps = experiment.state === 'draft' ? Draft : Observation;
+  return <Steps key={experiment.id} experiment={experiment} />;
 }

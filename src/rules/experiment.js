@@ -1,0 +1,55 @@
+import {TEXT_LIMITS} from '../variables/limits.js';
+import {fitsLimit} from './text.js';
+
+/**
+ * @typedef {object} Experiment
+ * @property {string} id
+ * @property {string} barrier in words, a preset's or the user's own
+ * @property {string} concern
+ * @property {?string} prediction
+ * @property {?('changed'|'noChange'|'unclear')} outcome counts once the state is `observed`
+ * @property {?string} observation
+ * @property {?string} sessionId
+ * @property {'draft'|'running'|'observed'|'skippedReflection'} state
+ * @property {number} createdAt
+ * @property {number} updatedAt
+ */
+
+/** What the user writes before the break, a step each. */
+export const REFLECTIONS = ['barrier', 'concern', 'prediction'];
+export const STEPS = [...REFLECTIONS, 'break', 'observation'];
+
+/** @returns {Experiment} */
+export const blankExperiment = (id, nowMs) => ({
+  id,
+  barrier: '',
+  concern: '',
+  prediction: null,
+  outcome: null,
+  observation: null,
+  sessionId: null,
+  state: 'draft',
+  createdAt: nowMs,
+  updatedAt: nowMs,
+});
+
+/** Always newer than before, even if the clock was set back. */
+export const revised = (experiment, change, nowMs) => ({
+  ...experiment,
+  ...change,
+  updatedAt: Math.max(nowMs, experiment.updatedAt + 1),
+});
+
+export const isUnfinished = (experiment) =>
+  ['draft', 'running'].includes(experiment?.state);
+
+export const isWritten = (text) => Boolean(text?.trim());
+
+export const overlongField = (experiment) =>
+  [...REFLECTIONS, 'observation'].find(
+    (field) => !fitsLimit(experiment[field] ?? '', TEXT_LIMITS[field]),
+  );
+
+/** A draft opens at the last thing written, which may be half a sentence. */
+export const stepToResume = (draft) =>
+  REFLECTIONS.filter((field) => isWritten(draft[field])).pop() ?? STEPS[0];

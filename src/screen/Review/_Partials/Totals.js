@@ -1,0 +1,41 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import Disclosure from '../../../components/Common/Disclosure';
+import Panel from '../../../components/Common/Panel';
+import {summariseBreaks, tallyOutcomes} from '../../../rules/weekSummary';
+import BreakLog from './BreakLog';
+import Completion from './Completion';
+import Tally from './Tally';
+
+function Totals({week: {breaks, experiments}}) {
+  const {t} = useTranslation();
+  const summary = summariseBreaks(breaks);
+  const {count} = summary;
+  return (
+    <Panel title={t(count > 0 ? 'review.breaks' : 'review.empty', {count})}>
+      <Completion summary={summary} />
+      <Tally
+        title={t('review.feelings')}
+        counts={summary.feelings}
+        names="common.feelings"
+      />
+      <Tally
+        title={t('review.reasons')}
+        counts={summary.reasons}
+        names="common.earlyReasons"
+      />
+      <Tally
+        title={t('review.outcomes')}
+        counts={tallyOutcomes(experiments)}
+        names="experiments.outcomes"
+      />
+      {count > 0 && (
+        <Disclosure label={t('review.log')}>
+          <BreakLog breaks={breaks} />
+        </Disclosure>
+      )}
+    </Panel>
+  );
+}
+
+export default memo(Totals);
