@@ -11,29 +11,7 @@
 // Any longer, and a movement would turn into a hold.
 const SLIGHT_STRETCH = 0.5;
 
-const stepsOf = (blocks) => blocks.flatMap((block) => block.steps);
-
-const lengthSec = (blocks) =>
-  stepsOf(blocks).reduce((sum, {sec}) => sum + sec, 0);
-
-const stretchingSec = (blocks, how) =>
-  lengthSec(blocks.filter(({stretches}) => stretches === how));
-
-/** Shares time among the blocks that stretch in one way. Both steps of a pair gain the same. */
-function share(spareSec, blocks, how) {
-  let waitingSec = stretchingSec(blocks, how);
-  return blocks.map((block) => {
-    if (block.stretches !== how) {
-      return block;
-    }
-    const [{sec}] = block.steps;
-    const extraSec = Math.floor((sec * spareSec) / waitingSec);
-    spareSec -= extraSec * block.steps.length;
-    waitingSec -= sec * block.steps.length;
-    const steps = block.steps.map((step) => ({...step, sec: sec + extraSec}));
-    return {...block, steps};
-  });
-}
+const lengthSec = (slots) => slots.reduce((sum, {sec}) => sum + sec, 0);
 
 /**
  * Fits a script to a duration, in whole seconds. Spare time stretches the steps
@@ -44,21 +22,32 @@ function share(spareSec, blocks, how) {
  * @returns {PacedStep[]}
  */
 export function pace(script, minutes) {
-  const spareSec = (blocks) => minutes * 60 - lengthSec(blocks);
-  const chosen = script.filter(({fromMin = 0}) => fromMin <= minutes);
-  const ordinarySec = stretchingSec(chosen, 'slightly');
+  const slots = script
+    .filter(({fromMin = 0}) => fromMin <= minutes)
+    .flatMap(({steps, stretches}) =>
+      steps.map((step) => ({step, stretches, sec: step.sec})),
+    );
+  const spareSec = () => minutes * 60 - lengthSec(slots);
+  const ordinary = slots.filter(({stretches}) => stretches === 'slightly');
+  const lingering = slots.filter(({stretches}) => stretches === 'freely');
+
+  // One factor for all, so that left and right stay equal.
   const stretch = Math.min(
     SLIGHT_STRETCH,
-    spareSec(chosen) / (ordinarySec + stretchingSec(chosen, 'freely')),
+    spareSec() / lengthSec([...ordinary, ...lingering]),
   );
-  const eased = share(Math.floor(ordinarySec * stretch), chosen, 'slightly');
-  const filled = share(spareSec(eased), eased, 'freely');
-
-  let endSec = 0;
-  const plan = stepsOf(filled).map((step) => {
-    endSec += step.sec;
-    return {...step, startSec: endSec - step.sec};
+  ordinary.forEach((slot) => {
+    slot.sec += Math.floor(slot.sec * stretch);
   });
-  plan[plan.length - 1].sec += spareSec(filled);
-  return plan;
+  lingering.forEach((slot, index) => {
+    const waitingSec = lengthSec(lingering.slice(index));
+    slot.sec += Math.floor((slot.sec * spareSec()) / waitingSec);
+  });
+  slots[slots.length - 1].sec += spareSec();
+
+  return slots.map(({step, sec}, index) => ({
+    ...step,
+    sec,
+    startSec: lengthSec(slots.slice(0, index)),
+  }));
 }

@@ -16,7 +16,7 @@ export default defineAction({
   keywords:
     'rest nothing idle exhausted burnt out drained no energy tired guilty lazy fed up too much quiet',
   opening: step(
-    'Put down whatever you are holding. This break has no exercise in it.',
+    'Prop the phone up nearby. This break has no exercise in it.',
     10,
   ),
   middle: [
@@ -52,7 +52,7 @@ export default defineAction({
     from(
       5,
       linger(
-        'If a job comes to mind, you might nod to it and stay where you are.',
+        'If a job comes to mind and it can wait, you might nod to it and stay.',
         45,
       ),
     ),
@@ -138,10 +138,10 @@ export default defineAction({
     from(
       10,
       step(
-        'The end is near. Move your fingers, and notice the place around you.',
+        'This break is nearly over. You might notice the place around you again.',
         20,
       ),
     ),
   ],
-  close: step('That was the whole thing. Carry on when you like.', 8),
+  close: step('That was all. Stay or move on, as you like.', 8),
 });

@@ -74,7 +74,7 @@ export default defineAction({
     from(
       5,
       linger(
-        'If you feel the urge to get going, you can notice it and stay a little longer.',
+        'There may be an urge to get going. Unless you are called, you can stay a little longer.',
         32,
       ),
     ),

@@ -85,7 +85,7 @@ export default defineAction({
     from(
       15,
       linger(
-        'A longer rest now. Give your attention to the room, and let breathing look after itself.',
+        'A longer rest now. Give your attention to the room, and let breathing take care of itself.',
         80,
       ),
       breaths(

@@ -63,10 +63,6 @@ export default defineAction({
         'Imagine this same place in the opposite season. What would be different?',
         60,
       ),
-      linger(
-        'Come back to how it is now. A longer quiet follows, with nothing to find.',
-        70,
-      ),
     ),
     from(
       10,
@@ -85,6 +81,13 @@ export default defineAction({
     from(
       3,
       linger('No more searching. Let whatever is out there come and go.', 25),
+    ),
+    from(
+      15,
+      linger(
+        'A longer quiet follows. If it turns into a daydream, that is fine.',
+        70,
+      ),
     ),
     from(
       10,

@@ -20,11 +20,14 @@ export default defineAction({
         14,
       ),
     ),
-    linger('Notice the nearest sound. It may be one that you are making.', 18),
     from(
       2,
-      linger('Find a steady sound, such as a fan, a fridge or a road.', 24),
+      linger(
+        'Notice the nearest sound. It may be one that you are making.',
+        22,
+      ),
     ),
+    linger('Find a steady sound, such as a fan, a fridge or a road.', 19),
     from(
       10,
       linger(
@@ -71,7 +74,7 @@ export default defineAction({
         45,
       ),
     ),
-    linger('Now listen for the farthest sound you can find.', 18),
+    from(3, linger('Now listen for the farthest sound you can find.', 28)),
     from(
       20,
       linger(
@@ -86,12 +89,9 @@ export default defineAction({
         40,
       ),
     ),
-    from(
-      3,
-      linger(
-        'Wait for a sound that comes and goes. Follow it until it has quite ended.',
-        26,
-      ),
+    linger(
+      'Wait for a sound that comes and goes. Follow it until it has quite ended.',
+      21,
     ),
     from(
       10,

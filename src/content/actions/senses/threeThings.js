@@ -22,7 +22,7 @@ export default defineAction({
     from(
       2,
       linger(
-        'Go round again, slower. Look or feel for something round, and something straight.',
+        'Now more slowly. Look or feel for something curved, and something straight.',
         26,
       ),
       linger('Find something that somebody made. What is it made of?', 26),

@@ -43,15 +43,18 @@ export default defineAction({
         30,
       ),
     ),
-    from(
-      3,
-      linger('Stroll on, and let your shoulders move with your steps.', 25),
-    ),
+    linger('Start making your way back, no faster than you came.', 30),
     from(
       5,
-      linger('Notice the floor as you go: hard or soft, loud or quiet.', 35),
+      linger('Notice the floor as you go: hard or soft, loud or quiet.', 40),
     ),
-    linger('Make your way back, no faster than you came.', 35),
+    from(
+      3,
+      linger(
+        'For the last stretch, let your shoulders move with your steps.',
+        25,
+      ),
+    ),
   ],
   close: step(
     'Arrive, and stand for a moment before you take anything up.',

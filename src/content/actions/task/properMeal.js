@@ -2,7 +2,7 @@ import {defineAction, from, linger, step} from '../../script.js';
 
 export default defineAction({
   id: 'proper-meal',
-  title: 'Eat away from the work',
+  title: 'An unhurried meal',
   kind: 'task',
   contexts: ['shift', 'desk', 'caregiving'],
   durationsMin: [10, 15, 20, 30],

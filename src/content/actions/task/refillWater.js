@@ -20,10 +20,7 @@ export default defineAction({
     ),
     from(
       5,
-      linger(
-        'Give it a proper rinse first. Swirl the water round and pour it away.',
-        35,
-      ),
+      linger('Give it a proper wash first, and take your time drying it.', 35),
     ),
     linger('Fill it up. You may hear the note rise as it fills.', 18),
     from(
