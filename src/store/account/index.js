@@ -1,1 +1,4 @@
-export default {};
+import {reducer} from './slice';
+import {signOut} from './thunks';
+
+export default {reducer, erase: signOut};

@@ -1,3 +1,1 @@
-export default function AccountSection() {
-  return null;
-}
+export {default} from '../../../components/Account';
