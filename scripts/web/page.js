@@ -1,25 +1,24 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {dark, light} from '../../src/assets/styles/palettes.js';
+import {ROOT} from './folders.js';
 
 const each = (items, line) => items.map(line).join('\n');
+const preload = (file) => `<link rel="modulepreload" href="/${file}">`;
 
-/**
- * @param {object} files
- * @param {string[]} files.scripts the entry, then what it imports
- * @param {[string, string][]} files.fonts family and file name
- */
-export const renderPage = ({
-  scripts: [entry, ...imports],
-  fonts,
-}) => `<!doctype html>
+const renderPage = ({entries, atLaunch, later, fonts}) => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
 <meta name="color-scheme" content="light dark">
 <title>Workday Break</title>
 <link rel="icon" href="/icon.svg">
-<script type="module" src="/${entry}"></script>
-${each(imports, (file) => `<link rel="modulepreload" href="/${file}">`)}
+${each(entries, (file) => `<script type="module" src="/${file}"></script>`)}
+${each(atLaunch, preload)}
 ${each(fonts, ([, file]) => `<link rel="preload" as="font" crossorigin href="/${file}">`)}
+<template id="later">
+${each(later, preload)}
+</template>
 <style>
 ${each(fonts, ([family, file]) => `@font-face { font-family: ${family}; src: url(/${file}); }`)}
 html, body, #root { height: 100%; margin: 0; overflow: hidden; }
@@ -31,3 +30,44 @@ body { background: light-dark(${light.background}, ${dark.background}); }
 <div id="root"></div>
 </html>
 `;
+
+function sortScripts(bundle, entryNames) {
+  const chunks = Object.values(bundle).filter(({type}) => type === 'chunk');
+  const entries = entryNames.map(
+    (name) =>
+      chunks.find((chunk) => chunk.isEntry && chunk.name === name).fileName,
+  );
+  const atLaunch = new Set(entries);
+  for (const file of atLaunch) {
+    bundle[file].imports.forEach((needed) => atLaunch.add(needed));
+  }
+  const later = chunks
+    .map(({fileName}) => fileName)
+    .filter((file) => !atLaunch.has(file));
+  return {entries, atLaunch: [...atLaunch], later};
+}
+
+/**
+ * A plugin that writes index.html, with its icon and fonts.
+ *
+ * @param {string[]} entryNames in the order that the page runs them
+ * @param {Object<string, Buffer>} fontSources by family
+ */
+export const page = (entryNames, fontSources) => ({
+  name: 'page',
+  generateBundle(options, bundle) {
+    const fonts = Object.entries(fontSources).map(([family, source]) => [
+      family,
+      this.getFileName(
+        this.emitFile({type: 'asset', name: `${family}.ttf`, source}),
+      ),
+    ]);
+    const files = {
+      'index.html': renderPage({...sortScripts(bundle, entryNames), fonts}),
+      'icon.svg': readFileSync(join(ROOT, 'src/assets/images/icon.svg')),
+    };
+    for (const [fileName, source] of Object.entries(files)) {
+      this.emitFile({type: 'asset', fileName, source});
+    }
+  },
+});

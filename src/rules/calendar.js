@@ -1,13 +1,13 @@
-import {DateTime} from 'luxon';
+import {DateTime, Settings} from 'luxon';
 
 // A day is a local calendar date written as YYYY-MM-DD.
 
 // Naming the locale saves Luxon a slow first look-up of the system's.
-const locale = 'en-US';
-const dateOf = (day) => DateTime.fromISO(day, {zone: 'utc', locale});
+Settings.defaultLocale = 'en-US';
 
-export const momentIn = (atMs, zone) =>
-  DateTime.fromMillis(atMs, {zone, locale});
+const dateOf = (day) => DateTime.fromISO(day, {zone: 'utc'});
+
+export const momentIn = (atMs, zone) => DateTime.fromMillis(atMs, {zone});
 
 export const localDayOf = (atMs, zone) => momentIn(atMs, zone).toISODate();
 
