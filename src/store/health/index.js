@@ -1,1 +1,3 @@
-export default {};
+import {reducer} from './slice';
+
+export default {reducer};
