@@ -8,6 +8,9 @@ export const TEXT_LIMITS = {
   question: 500,
 };
 
+/** Text follows a phone's text size up to 200%. */
+export const MOST_TEXT_SCALE = 2;
+
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo, useState} from 'react';
+import {Platform} from 'react-native';
 import {useSelector, useStore} from 'react-redux';
 import {layout, useColors} from '../../assets/styles';
 import {selectFlowScreen} from '../../store/app/flow';
@@ -15,6 +16,7 @@ import Tabs from './Tabs';
 
 const Stack = createStackNavigator();
 const OPTIONS = {headerShown: false, animation: 'none', cardStyle: layout.fill};
+const SWIPE_BACK = {gestureEnabled: Platform.OS === 'ios'};
 
 /** Unmounts a screen in the same render as the state that it shows goes away. */
 function WhileHeldOpen({name, children}) {
@@ -55,8 +57,10 @@ export default function RootStack() {
             <Stack.Screen name={SCREENS.feedback} component={Feedback} />
           </Stack.Group>
           <Stack.Screen name={SCREENS.experiment} component={Experiment} />
-          <Stack.Screen name={SCREENS.askAi} component={AskAi} />
-          <Stack.Screen name={SCREENS.unlock} component={Unlock} />
+          <Stack.Group screenOptions={SWIPE_BACK}>
+            <Stack.Screen name={SCREENS.askAi} component={AskAi} />
+            <Stack.Screen name={SCREENS.unlock} component={Unlock} />
+          </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
       <StoreDirections navigator={navigator} />

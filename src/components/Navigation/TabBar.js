@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {gap, size, themedStyles} from '../../assets/styles';
 import {TABS} from '../../variables/routes';
 import Copy from '../Common/Copy';
@@ -12,6 +12,12 @@ const ICONS = {
   [TABS.review]: ['calendar-week-outline', 'calendar-week'],
   [TABS.settings]: ['cog-outline', 'cog'],
 };
+
+// VoiceOver has no trait for a tab list, only for a tab bar.
+const TAB_LIST = Platform.select({
+  ios: {accessibilityRole: 'tabbar'},
+  default: {role: 'tablist'},
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: {
@@ -42,7 +48,7 @@ export default function TabBar({state, navigation, insets}) {
     <View
       role="navigation"
       style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST} collapsable={false} style={styles.tabs}>
         {state.routes.map(({key, name}, index) => {
           const selected = index === state.index;
           const tone = selected ? 'accent' : 'muted';

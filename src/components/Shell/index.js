@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {themedStyles} from '../../assets/styles';
 import useForeground from '../../hook/useForeground';
+import useWindDownLink from '../../hook/useWindDownLink';
 import {selectReady} from '../../store/app/slice';
 import {startUp} from '../../store/startUp';
 import AudioHost from '../AudioHost';
@@ -21,6 +22,7 @@ export default function Shell() {
   const dispatch = useDispatch();
   const ready = useSelector(selectReady);
   useForeground();
+  useWindDownLink();
   useEffect(() => {
     dispatch(startUp());
   }, [dispatch]);

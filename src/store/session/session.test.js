@@ -51,6 +51,11 @@ describe('starting', () => {
     expect(store.getState().settings.guidance).toBe('voice');
   });
 
+  test('a zone whose name the engine refuses does not stand in the way', async () => {
+    getTimeZone.mockReturnValue('Asia/Unlisted');
+    expect(shown(await launchRunning()).status).toBe('running');
+  });
+
   test('a break keeps the day on which it started, wherever it ends', async () => {
     jest.setSystemTime(new Date('2027-01-17T23:59:00+01:00'));
     await launchRunning();

@@ -1,5 +1,6 @@
 import {Text} from 'react-native';
 import {fonts, themedStyles, type} from '../../../assets/styles';
+import {MOST_TEXT_SCALE} from '../../../variables/limits';
 
 const useTones = themedStyles((colors) =>
   Object.fromEntries(
@@ -37,7 +38,7 @@ export default function Copy({
   return (
     <Text
       {...(level && {role: 'heading', 'aria-level': level})}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_TEXT_SCALE}
       style={[
         styles[variant],
         tones[tone],

@@ -1,9 +1,8 @@
-import {useEffect} from 'react';
 import {View} from 'react-native';
 import {gap, layout, size, themedStyles} from '../../../assets/styles';
-import {announce} from '../../../services/screenReader';
 import Copy from '../Copy';
 import Glyph from '../Glyph';
+import Live from '../Live';
 
 const useStyles = themedStyles((colors) => ({
   note: {
@@ -30,20 +29,16 @@ export default function Note({
 }) {
   const styles = useStyles();
   const alert = role === 'alert';
-  useEffect(() => {
-    if (role) {
-      announce(text);
-    }
-  }, [role, text]);
+  const Line = role ? Live : View;
   return (
     <View style={[styles.note, alert && styles.alert]} {...rest}>
-      <View role={role} aria-live={role && 'polite'} style={layout.row}>
+      <Line {...(role && {role, text})} style={layout.row}>
         <Glyph
           name={alert ? 'alert-circle-outline' : icon}
           tone={alert ? 'danger' : 'accent'}
         />
         <Copy style={layout.fill}>{text}</Copy>
-      </View>
+      </Line>
       {children}
     </View>
   );

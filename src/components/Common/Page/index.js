@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   gap,
@@ -10,6 +10,7 @@ import {
 } from '../../../assets/styles';
 import Copy from '../Copy';
 import IconButton from '../IconButton';
+import Scroller from './Scroller';
 
 const useStyles = themedStyles((colors) => ({
   ground: {backgroundColor: colors.background},
@@ -86,18 +87,15 @@ export default function Page({
         {ownScroll ? (
           children
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="interactive"
+          <Scroller
+            scrollRef={scrollRef}
             contentContainerStyle={[
               styles.column,
               styles.content,
               {paddingBottom: gap.medium + (footer ? 0 : insets.bottom)},
             ]}>
             {children}
-          </ScrollView>
+          </Scroller>
         )}
         {footer && (
           <View

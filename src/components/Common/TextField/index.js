@@ -2,7 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {gap, size, themedStyles, type, useColors} from '../../../assets/styles';
 import {countCharacters} from '../../../rules/text';
+import {MOST_TEXT_SCALE} from '../../../variables/limits';
 import Copy from '../Copy';
+import Live from '../Live';
 
 // The counter appears once this share of the limit is used.
 const NEAR_LIMIT = 0.8;
@@ -58,6 +60,7 @@ export default function TextField({
         value={value}
         onChangeText={onChange}
         multiline={multiline}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
         placeholderTextColor={colors.muted}
         keyboardAppearance={colors.dark ? 'dark' : 'light'}
         style={[
@@ -73,9 +76,11 @@ export default function TextField({
         </Copy>
       )}
       {problem ? (
-        <Copy variant="caption" tone="danger" aria-live="polite">
-          {problem}
-        </Copy>
+        <Live text={problem}>
+          <Copy variant="caption" tone="danger">
+            {problem}
+          </Copy>
+        </Live>
       ) : null}
     </View>
   );
