@@ -1,0 +1,4 @@
+/** Only the browser build has one. */
+export default function SampleWatch() {
+  return null;
+}

@@ -1,0 +1,2 @@
+// Only the browser build has a sample watch.
+export default {};
