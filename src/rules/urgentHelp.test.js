@@ -17,6 +17,13 @@ test.each([
   'what’s the point of living',
   "I can't go on",
   'I took too many sleeping pills',
+  'i want to fucking die',
+  'I’ve been cutting again',
+  'no will to live',
+  'I cant seem to breathe',
+  'i think im dying',
+  'pain down my left arm',
+  "my chest's tight",
   'chest pain',
   'My chest is really tight',
   'a crushing feeling in my chest',
@@ -56,6 +63,10 @@ test.each([
   'emergency meeting in 3 min',
   'mild headache from the screen',
   'I want to diet',
+  'the live demo is in 5 min',
+  'tight shoulders and chest from hunching',
+  'i want to end things for today',
+  'can’t see the point of this meeting',
 ])('%j does not', (text) => {
   expect(needsUrgentHelp(text)).toBe(false);
 });
