@@ -3,7 +3,8 @@
 export const KIND_WORDS = {
   eyes: 'eyes eyestrain eyesight vision blurry squinting staring screen monitor',
   neck: 'neck shoulders',
-  hands: 'hands wrists fingers thumbs typing keyboard mouse rsi carpal',
+  hands:
+    'hands wrists fingers thumbs forearms typing keyboard mouse rsi carpal',
   back: 'back backache spine posture slouching lumbar',
   standing: 'stand move legs sitting sat sedentary exercise',
   breath: 'breathing anxious anxiety panic panicky stressed nervous calm',
@@ -14,12 +15,17 @@ export const KIND_WORDS = {
 
 export const CONTEXT_WORDS = {
   desk: 'desk office computer laptop',
-  conversation: 'conversation meeting call boss manager colleague client',
+  conversation:
+    'conversation meeting call boss manager colleague coworker client',
   lateWork: 'late overtime deadline evening',
   shift: 'shift ward',
   caregiving: 'caregiving carer baby toddler kids children mum mom dad',
-  beforeBed: 'bed bedtime sleep asleep insomnia night',
+  beforeBed: 'bed bedtime sleep asleep awake insomnia night',
 };
+
+/** They tell "before a call" from "after a call", and say little alone. */
+export const SMALL_WORDS =
+  'after before between up down off out over away through';
 
 export const FILLER_WORDS = `
   a about again all also am an and any anything are as at be because been being bit

@@ -1,12 +1,12 @@
 import MiniSearch from 'minisearch';
 import {ACTIONS} from '../content/catalogue.js';
 import {CONTEXT_WORDS, KIND_WORDS} from '../content/searchWords.js';
-import {stemOf, tellingWords} from './searchTerms.js';
+import {stemOf, tellingWords, weightOf} from './searchTerms.js';
 import {spellerFor} from './spelling.js';
 
 // The kind weighs most: in "sore wrists", where it hurts says more than how.
-const WEIGHTS = {kind: 3, keywords: 1, title: 0.6, main: 0.8, contexts: 0.5};
-const GUESS_WEIGHT = 0.6;
+const WEIGHTS = {kind: 3, keywords: 1, title: 0.4, main: 1.2, contexts: 0.5};
+const GUESS_WEIGHT = 0.7;
 
 const textsOf = ({title, keywords, kind, contexts}) => ({
   title,
@@ -51,7 +51,7 @@ export function rankByQuestion(question, actions) {
     for (const {id, score} of hitsFor(word)) {
       const match = matches.get(id);
       if (match) {
-        match.score += score;
+        match.score += score * weightOf(word);
         match.words.push(word);
       }
     }

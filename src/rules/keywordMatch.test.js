@@ -24,6 +24,7 @@ test.each([
 test.each([
   ['my eyes are so tired', 'eyes'],
   ['stiff nekc', 'neck'],
+  ['forearms feel tight after coding all day', 'hands'],
   ['sholders are aching', 'neck'],
   ['lower back is killing me', 'back'],
   ['feeling really anxous', 'breath'],
@@ -34,6 +35,16 @@ test.each([
 
 test('"back to back meetings" is not about the back', () => {
   expect(best('back-to-back meetings').kind).not.toBe('back');
+});
+
+test('small words decide only between near equals', () => {
+  expect(best('before a call').id).toBe('before-talking');
+  expect(best('after a call').id).toBe('after-talking');
+  expect(best('sore jaw after all that').id).toBe('soft-jaw');
+});
+
+test('a word that only looks like a keyword matches nothing', () => {
+  expect(rankByQuestion('bank deck fight', ACTIONS)[0].words).toEqual([]);
 });
 
 test('every action is a candidate when asked for by its title', () => {

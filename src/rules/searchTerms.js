@@ -1,7 +1,10 @@
-import {FILLER_WORDS} from '../content/searchWords.js';
+import {FILLER_WORDS, SMALL_WORDS} from '../content/searchWords.js';
 import {wordsOf} from './words.js';
 
 const FILLER = new Set(wordsOf(FILLER_WORDS));
+const SMALL = new Set(wordsOf(SMALL_WORDS));
+
+export const weightOf = (word) => (SMALL.has(word) ? 0.2 : 1);
 
 // Here "back" is not part of the body.
 const OTHER_BACK =

@@ -13,7 +13,7 @@ export default {
   notHttps:
     'This build’s server address does not use HTTPS, so Ask AI is switched off. Everything else works.',
   failure: {
-    email: 'Enter an address like name@example.com.',
+    email: 'Enter an address with an @ in it.',
     accessCode: 'Enter the code that you were given.',
     offline: "You're offline.",
     refused: 'That email and code were not accepted. Check both and try again.',

@@ -7,7 +7,7 @@ export default {
   preview: 'What will be sent',
   noPreview: 'Your words and up to five break titles will appear here.',
   nothingElse:
-    'Only these words leave your phone, and only when you say so. Your history, experiments and health data stay here.',
+    'Only your words and the break titles leave your phone. Your history, experiments and health data stay here.',
   send: 'Send',
   suggestion: 'Suggested for you',
   localSuggestion: 'Local suggestion',
