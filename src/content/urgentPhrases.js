@@ -26,7 +26,7 @@ const SELF_HARM = [
   'end(ing)? (it all|everything)|want (it all|everything|my life) to end',
   `(${WANT_TO}|${THINKING_OF}) end(ing)? (it|things)`,
   `${WANT_TO} (die|not exist|stop (living|existing)|disappear forever)`,
-  `(${WANT_TO}|rather) be dead|${THINKING_OF} (im |i am )?(dying|death)`,
+  `(${WANT_TO}|rather) be dead|${THINKING_OF} (dying|death)`,
   `${DO_NOT_WANT_TO} (live|exist|be alive|(be here|be around|wake up)${ANY_MORE})`,
   'wish (id|i had|i was|i were) (dead|never (been )?born)',
   'wish i (wasnt alive|didnt exist)|better off (dead|without me)',
@@ -65,7 +65,7 @@ const ACUTE_SYMPTOMS = [
   `${CANNOT} see (out of|in|with) (one|my \\w+) eye`,
   '(cough|vomit|throw|threw|puk)\\w*( up)? blood',
   '(wont|cant) stop bleeding|bleeding (heavily|badly|a lot)',
-  'medical emergency|ambulance',
+  'medical emergency|ambulance|(think|like) (im|i am) dying',
 ];
 
 export const URGENT_PHRASES = [...SELF_HARM, ...ACUTE_SYMPTOMS];

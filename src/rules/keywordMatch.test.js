@@ -47,11 +47,12 @@ test('a word that only looks like a keyword matches nothing', () => {
   expect(rankByQuestion('bank deck fight', ACTIONS)[0].words).toEqual([]);
 });
 
-test('every action is a candidate when asked for by its title', () => {
-  const missed = ACTIONS.map(({title}) => title).filter(
-    (title) => !draftPayload(title, ACTIONS).candidates.includes(title),
+test('no action is crowded out: each is a candidate for its own keywords', () => {
+  const missed = ACTIONS.filter(
+    ({title, keywords}) =>
+      !draftPayload(keywords, ACTIONS).candidates.includes(title),
   );
-  expect(missed).toEqual([]);
+  expect(missed.map(({id}) => id)).toEqual([]);
 });
 
 test('whatever is typed, the server accepts the payload and ranks the same action first', () => {
