@@ -1,4 +1,5 @@
 import {setMark} from './marks';
+import {mergeRows} from './mergeRows';
 import {putRow} from './rows';
 
 const DELETED = 'deletedExperiment:';
@@ -15,9 +16,27 @@ export const findNewestExperiments = (db, count) =>
     [count],
   );
 
-/** Its session stays, unlinked. Only the id is kept, so that an import cannot bring the text back. */
+/**
+ * Empties the table and puts the others back. `secure_delete` alone would miss
+ * the stray copies that SQLite leaves as it moves a row between pages.
+ * Only the id is kept, so that an import cannot bring the text back.
+ */
 export async function deleteExperiment(db, id) {
-  await db.runAsync('DELETE FROM experiments WHERE id = ?', [id]);
+  const others = await db.getAllAsync(
+    'SELECT * FROM experiments WHERE id != ? ORDER BY rowid',
+    [id],
+  );
+  const {links} = await db.getFirstAsync(
+    `SELECT json_group_object(id, experimentId) AS links FROM sessions
+     INDEXED BY sessionsByExperiment WHERE experimentId IS NOT NULL AND experimentId != ?`,
+    [id],
+  );
+  await db.runAsync('DELETE FROM experiments');
+  await mergeRows(db, 'experiments', others);
+  await db.runAsync(
+    'UPDATE sessions SET experimentId = value FROM json_each(?) WHERE sessions.id = key',
+    [links],
+  );
   await setMark(db, DELETED + id, id);
 }
 

@@ -19,7 +19,8 @@ import {fitsLimit} from './text.js';
 
 const id = z.string().min(1).max(100);
 const day = z.iso.date({abort: true});
-const instant = z.codec(z.iso.datetime({offset: true}), z.number(), {
+const epochMs = z.number().min(0).lt(Date.UTC(10_000, 0));
+const instant = z.codec(z.iso.datetime({offset: true}), epochMs, {
   decode: (iso) => Date.parse(iso),
   encode: (atMs) => new Date(atMs).toISOString(),
 });

@@ -47,12 +47,13 @@ export const editExperiment = (change) => async (dispatch, getState) => {
   }
 };
 
-/** Resolves once a step's text is there, if it must be, and stored. */
-export const passStep = (step) => async (dispatch, getState) => {
-  if (step !== 'prediction' && !isWritten(selectExperiment(getState())[step])) {
+/** Throws unless a step's own text is fit to go on with. */
+export const checkStep = (step) => (dispatch, getState) => {
+  const text = selectExperiment(getState())[step];
+  withinLimits({[step]: text});
+  if (step !== 'prediction' && !isWritten(text)) {
     throw new Failure('experiments', `missing.${step}`);
   }
-  await dispatch(storeTyped());
 };
 
 export const showList = () =>

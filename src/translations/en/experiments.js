@@ -6,7 +6,7 @@ export default {
   untitled: 'No barrier named',
   states: {
     draft: 'Draft',
-    running: 'Waiting for what you noticed',
+    running: 'Not yet observed',
     observed: 'Observed',
     skippedReflection: 'Skipped reflection, just rested',
   },
@@ -16,7 +16,7 @@ export default {
   remove: {
     button: 'Delete',
     title: 'Delete this experiment?',
-    text: '“{{name}}” and all that you wrote in it will be gone for good. A break that you took for it stays in Review.',
+    text: '“{{name}}”\n\nAll that you wrote in it will be gone for good. A break that you took for it stays in Review.',
   },
   step: 'Step {{number}} of {{total}}',
   title: 'Experiment',

@@ -6,6 +6,8 @@ export default {
   earlier: 'Previous week',
   later: 'Next week',
   empty: 'No breaks recorded this week.',
+  emptyHint:
+    'Any break that you take is counted here, whether you finish it or not.',
   breaks_one: '1 break',
   breaks_other: '{{count}} breaks',
   completed: 'Completed',
@@ -18,6 +20,7 @@ export default {
   outcomes: 'Experiment outcomes',
   actions: 'Keep, shorten or pause',
   holds: 'A choice made today holds until {{day}}.',
+  moreActions: 'Show {{count}} more',
   unknownAction: 'A break that is not in this version ({{id}})',
   taken_zero: 'Not taken this week',
   taken_one: '1 break: {{completed}} completed, {{endedEarly}} ended early',

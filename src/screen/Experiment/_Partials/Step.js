@@ -12,6 +12,7 @@ import {REFLECTIONS, STEPS} from '../../../rules/experiment';
 import {moveFocusTo} from '../../../services/screenReader';
 import {leaveExperiment} from '../../../store/experiments/steps';
 import UnsavedQuestion from './UnsavedQuestion';
+import useEndAboveKeyboard from './useEndAboveKeyboard';
 import useOwnBack from './useOwnBack';
 
 /**
@@ -33,6 +34,7 @@ export default function Step({
   const leaving = useAttempt();
   const [asking, setAsking] = useState(false);
   const question = useRef(null);
+  const scroller = useEndAboveKeyboard();
   const place = STEPS.indexOf(step);
   const leave = async () =>
     setAsking(!(await leaving.attempt(leaveExperiment())));
@@ -45,6 +47,7 @@ export default function Step({
     <Page
       title={t('experiments.title')}
       onBack={onBack ?? leave}
+      scrollRef={scroller}
       footer={
         <>
           <FailureNote failure={failure} />

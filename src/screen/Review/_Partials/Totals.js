@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import Copy from '../../../components/Common/Copy';
 import Disclosure from '../../../components/Common/Disclosure';
 import Panel from '../../../components/Common/Panel';
 import {summariseBreaks, tallyOutcomes} from '../../../rules/weekSummary';
@@ -29,10 +30,12 @@ function Totals({week: {breaks, experiments}}) {
         counts={tallyOutcomes(experiments)}
         names="experiments.outcomes"
       />
-      {count > 0 && (
+      {count > 0 ? (
         <Disclosure label={t('review.log')}>
           <BreakLog breaks={breaks} />
         </Disclosure>
+      ) : (
+        <Copy tone="muted">{t('review.emptyHint')}</Copy>
       )}
     </Panel>
   );
