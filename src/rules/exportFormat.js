@@ -42,7 +42,7 @@ function parse(text) {
 /** One record at a time, so that a long damaged list is refused at its first fault. */
 function readList(list, shape, records) {
   if (!Array.isArray(records)) {
-    throw refusal('missingList', {list});
+    throw refusal('badPart', {part: list});
   }
   return records.map((record, index) => {
     const {data, error} = shape.safeDecode(record);
@@ -57,11 +57,13 @@ function readList(list, shape, records) {
 /** The records in an export's text, by table. Throws a Failure that names what is wrong. */
 export function readExport(text) {
   const file = parse(text);
-  if (file?.format === FORMAT && file.formatVersion > FORMAT_VERSION) {
-    throw refusal('newer');
-  }
-  if (file?.format !== FORMAT || file.formatVersion !== FORMAT_VERSION) {
+  if (file?.format !== FORMAT) {
     throw refusal('notAnExport');
+  }
+  if (file.formatVersion !== FORMAT_VERSION) {
+    throw file.formatVersion > FORMAT_VERSION
+      ? refusal('newer')
+      : refusal('badPart', {part: 'formatVersion'});
   }
   return eachList((list, shape) => readList(list, shape, file[list]));
 }

@@ -41,7 +41,8 @@ test.each([
   ['notAnExport', '[]'],
   ['notAnExport', withFields({format: 'other', formatVersion: 2})],
   ['newer', withFields({formatVersion: 2, sessions: {}})],
-  ['missingList', withFields({feedback: undefined})],
+  ['badPart', withFields({formatVersion: null})],
+  ['badPart', withFields({feedback: undefined})],
   ['damaged', withFields({feedback: [null]})],
 ])('a file is refused as %s (%#)', (code, text) => {
   expect(() => readExport(text)).toThrow(`data.failure.${code}`);

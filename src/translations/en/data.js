@@ -42,8 +42,8 @@ export default {
       'That file is not a Workday Break export. Choose one made with “Export as JSON”. Nothing has changed.',
     newer:
       'That file was exported by a newer version of Workday Break. Update the app to import it. Nothing has changed.',
-    missingList:
-      'That file is damaged: it has no “{{list}}” list. Nothing has changed.',
+    badPart:
+      'That file is damaged: its “{{part}}” is missing or invalid. Nothing has changed.',
     damaged:
       'That file is damaged: in “{{list}}”, record {{number}} has a missing or invalid “{{field}}”. Nothing has changed.',
   },
