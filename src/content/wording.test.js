@@ -21,7 +21,7 @@ describe('every step', () => {
   it('is whole sentences that fit the player', () => {
     expectAll(
       STEPS,
-      ({text}) => /^[A-Z].*[.?]"?$/.test(text) && text.length <= 100,
+      ({text}) => /^[A-Z].*[.?]”?$/.test(text) && text.length <= 100,
     );
   });
 

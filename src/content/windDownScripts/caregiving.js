@@ -38,7 +38,7 @@ export default {
   ],
   turn: [
     step(
-      'If a work thought comes back, you might say "not now", and return to the room.',
+      'If a work thought comes back, you might say “not now”, and return to the room.',
       16,
     ),
     step(

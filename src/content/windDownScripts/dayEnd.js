@@ -46,7 +46,7 @@ export default {
   ],
   turn: [
     step(
-      'If a work thought comes back, you might say "another day", and return to your hands.',
+      'If a work thought comes back, you might say “another day”, and return to your hands.',
       17,
     ),
     step(

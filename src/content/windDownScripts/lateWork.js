@@ -46,7 +46,7 @@ export default {
   ],
   turn: [
     step(
-      'If a work thought comes back, even in bed, you might answer "not tonight".',
+      'If a work thought comes back, even in bed, you might answer “not tonight”.',
       17,
     ),
     step(

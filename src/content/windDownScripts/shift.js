@@ -43,7 +43,7 @@ export default {
   ],
   turn: [
     step(
-      'If a work thought comes back, you might say "next shift", and notice where you are.',
+      'If a work thought comes back, you might say “next shift”, and notice where you are.',
       17,
     ),
     step(

@@ -27,7 +27,7 @@ export default defineAction({
     from(
       3,
       linger(
-        'If a feeling is here, you could give it one plain word. "Not sure" is a fine answer.',
+        'If a feeling is here, you could give it one plain word. “Not sure” is a fine answer.',
         26,
       ),
       linger(
@@ -36,7 +36,7 @@ export default defineAction({
       ),
     ),
     linger(
-      'If a reply starts writing itself, you might think "later", and notice the room.',
+      'If a reply starts writing itself, you might think “later”, and notice the room.',
       18,
     ),
     from(

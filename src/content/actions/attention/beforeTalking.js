@@ -42,7 +42,7 @@ export default defineAction({
     from(
       2,
       linger(
-        'You could keep a sentence ready in your head: "Let me think about that."',
+        'You could keep a sentence ready in your head: “Let me think about that.”',
         28,
       ),
     ),

@@ -15,7 +15,7 @@ export default defineAction({
   ),
   middle: [
     linger(
-      'Take the word "sea". Think of something harmless that starts with S, such as a sock.',
+      'Take the word “sea”. Think of something harmless that starts with S, such as a sock.',
       30,
     ),
     linger(
@@ -30,7 +30,7 @@ export default defineAction({
     from(
       5,
       linger(
-        'A new word: "owl". Start with O, and give each thing a size or a colour.',
+        'A new word: “owl”. Start with O, and give each thing a size or a colour.',
         36,
       ),
       linger('On to W. A wheelbarrow, a walnut, whatever turns up.', 36),

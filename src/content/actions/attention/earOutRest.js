@@ -70,7 +70,7 @@ export default defineAction({
     from(
       20,
       linger(
-        'You may notice things that need doing. You could greet each with "not this moment".',
+        'You may notice things that need doing. You could greet each with “not this moment”.',
         65,
       ),
     ),

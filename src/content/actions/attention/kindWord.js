@@ -23,7 +23,7 @@ export default defineAction({
     linger('If a friend had your day, what might you say to them?', 20),
     from(
       3,
-      linger('Keep it short and believable. "This is a lot" would do.', 26),
+      linger('Keep it short and believable. “This is a lot” would do.', 26),
     ),
     linger('Try those words on yourself, silently. They need not sink in.', 18),
     from(

@@ -15,7 +15,7 @@ export default defineAction({
   middle: [
     linger('Rest there until a thought turns up. It will not take long.', 24),
     linger(
-      'When one comes, you might name its kind: "planning", "remembering", "wondering".',
+      'When one comes, you might name its kind: “planning”, “remembering”, “wondering”.',
       28,
     ),
     linger(
@@ -43,7 +43,7 @@ export default defineAction({
     from(
       5,
       linger(
-        'A thought may insist that it is urgent. You could think "I have heard you", and stay.',
+        'A thought may insist that it is urgent. You could think “I have heard you”, and stay.',
         38,
       ),
     ),
@@ -57,14 +57,14 @@ export default defineAction({
     from(
       5,
       linger(
-        'If the same thought keeps coming round, you might greet it: "you again".',
+        'If the same thought keeps coming round, you might greet it: “you again”.',
         38,
       ),
     ),
     from(
       10,
       linger(
-        'Try putting "I am having the thought that" in front of one. Does it sit any differently?',
+        'Try putting “I am having the thought that” in front of one. Does it sit any differently?',
         55,
       ),
       linger(

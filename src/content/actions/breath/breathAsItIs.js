@@ -78,7 +78,7 @@ export default defineAction({
     ),
     from(
       15,
-      linger('If words help, think "in" and "out", very softly.', 70),
+      linger('If words help, think “in” and “out”, very softly.', 70),
       linger('Let any words fade, and go on without them.', 70),
     ),
     from(

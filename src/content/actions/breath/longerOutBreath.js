@@ -101,7 +101,7 @@ export default defineAction({
         6,
       ),
       breaths(
-        'You could give each breath out a quiet word in your mind, such as "slow".',
+        'You could give each breath out a quiet word in your mind, such as “slow”.',
         6,
         4,
         6,

@@ -46,7 +46,7 @@ export default defineAction({
         6,
       ),
       breaths(
-        'Let the note slide downward as it goes, like a contented "mmm".',
+        'Let the note slide downward as it goes, like a contented “mmm”.',
         4,
         4,
         6,

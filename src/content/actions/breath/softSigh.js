@@ -15,7 +15,7 @@ export default defineAction({
   ),
   middle: [
     breaths(
-      'Breathe in as usual, and let each breath fall out: "haa".',
+      'Breathe in as usual, and let each breath fall out: “haa”.',
       2,
       3,
       5,
@@ -33,7 +33,7 @@ export default defineAction({
         20,
       ),
       breaths(
-        'This time let the air puff your cheeks on its way out: "phew".',
+        'This time let the air puff your cheeks on its way out: “phew”.',
         3,
         3,
         5,

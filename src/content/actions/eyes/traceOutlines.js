@@ -34,7 +34,7 @@ export default defineAction({
       linger('Rest from tracing. Blink, or let your hand lie still.', 30),
     ),
     linger(
-      "Choose something with a ragged edge, like a plant or a coat. Go at an ant's pace.",
+      'Choose something with a ragged edge, like a plant or a coat. Go at an ant’s pace.',
       28,
     ),
     from(

@@ -18,7 +18,7 @@ export default defineAction({
       12,
     ),
     step(
-      "Curl just your fingertips, like a cat's paw. Then lengthen them again.",
+      'Curl just your fingertips, like a cat’s paw. Then lengthen them again.',
       13,
     ),
     from(

@@ -34,7 +34,7 @@ export default defineAction({
     from(
       3,
       step(
-        "Glide your chin straight back a finger's width, keeping it level. Then let it go.",
+        'Glide your chin straight back a finger’s width, keeping it level. Then let it go.',
         16,
       ),
       sides(

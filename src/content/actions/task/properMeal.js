@@ -67,7 +67,7 @@ export default defineAction({
     ),
     from(30, linger('A long quiet now, for eating or for company.', 90)),
     linger(
-      'If the next job comes to mind, you might think "after this", and go back to the taste.',
+      'If the next job comes to mind, you might think “after this”, and go back to the taste.',
       70,
     ),
     from(

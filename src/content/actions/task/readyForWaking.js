@@ -48,7 +48,7 @@ export default defineAction({
     ),
     linger('Turn back the covers, and straighten the pillow.', 40),
     linger(
-      'Sit down on the bed. If more jobs come to mind, you might think "when I am up".',
+      'Sit down on the bed. If more jobs come to mind, you might think “when I am up”.',
       40,
     ),
   ],
