@@ -1,4 +1,4 @@
-import {scalable} from '../../services/textSize';
+import {scalable, textScale} from '../../services/textSize';
 
 export const gap = {tight: 5, small: 10, medium: 20, large: 30};
 
@@ -16,6 +16,7 @@ export const size = {
 
 /** From this text scale up, things that sit side by side stack instead. */
 export const LARGE_TEXT = 1.5;
+export const hasLargeText = () => textScale() >= LARGE_TEXT;
 
 export const fonts = {regular: 'Figtree-Regular', bold: 'Figtree-Bold'};
 

@@ -23,7 +23,7 @@ export default {
     turn: 'Turn toward what comes next',
   },
   pulses:
-    'You can follow this with your eyes closed: one to four slow beats count the phases, and a long ripple marks the end. If you felt no trial pulse just now, follow the screen.',
+    'You can follow this without looking at the screen: one to four slow beats count the phases, and a long ripple marks the end. If you felt no trial pulse just now, follow the screen.',
   tryPulse: 'Feel the trial pulse again',
   pulsesOff:
     'Haptics are off, so only the screen will show the phases and the end.',

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   gap,
+  hasLargeText,
   layout,
   size,
   themedStyles,
@@ -79,7 +80,12 @@ export default function Page({
                 onPress={onBack}
               />
             )}
-            <Copy variant="title" level={1} style={layout.fill}>
+            {/* The header does not scroll, so large text must not let it take the screen. */}
+            <Copy
+              strong
+              variant={hasLargeText() ? 'caption' : 'title'}
+              level={1}
+              style={layout.fill}>
               {title}
             </Copy>
           </View>

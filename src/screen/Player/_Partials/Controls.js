@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {layout} from '../../../assets/styles';
+import {hasLargeText, layout} from '../../../assets/styles';
 import Copy from '../../../components/Common/Copy';
 import FailureNote from '../../../components/Common/FailureNote';
 import PushButton from '../../../components/Common/PushButton';
@@ -16,6 +16,7 @@ export default function Controls({attempt, failure}) {
   const {t} = useTranslation();
   const running = useSelector(selectBreakIsRunning);
   const clockFailure = useSelector((state) => state.session.clockFailure);
+  const width = hasLargeText() ? [layout.grow, layout.shrink] : layout.fill;
   return (
     <>
       <FailureNote failure={failure ?? clockFailure} />
@@ -23,13 +24,13 @@ export default function Controls({attempt, failure}) {
         <PushButton
           label={t(running ? 'player.pause' : 'player.resume')}
           onPress={() => attempt(running ? pauseBreak() : resumeBreak())}
-          style={layout.fill}
+          style={width}
         />
         <PushButton
           kind="outline"
           label={t('player.endEarly')}
           onPress={() => attempt(endBreakEarly())}
-          style={layout.fill}
+          style={width}
         />
       </View>
       <Copy centred variant="caption">

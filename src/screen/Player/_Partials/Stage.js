@@ -13,13 +13,12 @@ import PhaseNames from './PhaseNames';
 const RING = {least: 104, most: 250};
 // What the rest of the player needs of the screen's height, at the usual text size.
 const OTHER_HEIGHT = 440;
-// Room for four lines, so that the ring holds still as steps change length.
-const WORDS_HEIGHT = 150;
 
 const styles = StyleSheet.create({
   stage: {flexGrow: 1, justifyContent: 'space-evenly', gap: gap.small},
-  words: {gap: gap.tight},
-  steady: {minHeight: WORDS_HEIGHT},
+  // Room for the longer steps, so that the ring holds still as they change.
+  words: {gap: gap.tight, minHeight: 100},
+  largerWords: {minHeight: 150},
 });
 
 /** The ring and the step. When room is short the ring gives way, since the words matter more. */
@@ -48,7 +47,7 @@ function Stage() {
       ) : (
         dial
       )}
-      <View style={[styles.words, roomy && styles.steady]}>
+      <View style={[styles.words, roomy && styles.largerWords]}>
         <Copy centred variant="caption" tone="muted">
           {t('player.place', {number: stepIndex + 1, total: plan.length})}
         </Copy>
