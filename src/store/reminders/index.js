@@ -1,1 +1,40 @@
-export default {};
+import {withdrawAll} from '../../services/notifications';
+import {selectReady, selectToday, selectZone} from '../app/slice';
+import {selectUnlocked} from '../billing/slice';
+import {appReturned, changed, wrote} from '../events';
+import {replan, replanIfUsed} from './replan';
+import {changeSchedule} from './scheduler';
+import {reducer, selectDenied, selectNotificationsWork} from './slice';
+import {loadWishes} from './thunks';
+
+const groundsMoved = changed(
+  selectNotificationsWork,
+  selectUnlocked,
+  selectToday,
+  selectZone,
+);
+
+export default {
+  reducer,
+  // Now says whether today's plan is paused.
+  restore: loadWishes,
+  resume: replanIfUsed,
+  erase: () => () => changeSchedule(withdrawAll),
+  listen(listen) {
+    listen({
+      predicate: wrote('reminders', 'planPauses', 'decisions'),
+      async effect(action, {dispatch}) {
+        await dispatch(loadWishes());
+        await dispatch(replanIfUsed());
+      },
+    });
+    listen({
+      predicate: (action, state, before) =>
+        selectReady(state) &&
+        (appReturned.match(action) || groundsMoved(action, state, before)),
+      // A refusal on show in Settings may have been lifted meanwhile.
+      effect: (action, {dispatch, getState}) =>
+        dispatch(selectDenied(getState()) ? replan() : replanIfUsed()),
+    });
+  },
+};
