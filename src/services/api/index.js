@@ -18,8 +18,8 @@ async function causeOf(error) {
 
 /**
  * The app's only request to a network. It is made once, and resolves to the
- * checked reply. Otherwise it throws a Failure
- * of `area`: offline, unreachable, timeout, refused, limit or unusable.
+ * checked reply. Otherwise it throws a Failure of `area`: offline, unreachable,
+ * timeout, refused, limit or unusable.
  *
  * @param {object} request
  * @param {import('zod/mini').ZodMiniType} request.reply the shape to accept

@@ -1,10 +1,9 @@
 import {launchOnboarded, pass} from '../../../test/launch';
 import {backend, USER} from '../../../test/standIns/account';
 import {actionsTitled} from '../../rules/aiRequest';
-import {dataErased} from '../events';
+import {eraseEverything} from '../data/erase';
 import {setAside} from '../suggestion/decisions';
 import {contextChosen, groundsLoaded} from '../suggestion/slice';
-import account from '.';
 import {selectPayload, selectResultOffer} from './selectors';
 import {sendPayload} from './send';
 import {signIn} from './signIn';
@@ -14,10 +13,6 @@ import {editQuestion, signOut} from './thunks';
 let store;
 const select = (selector) => selector(store.getState());
 const send = () => store.dispatch(sendPayload(select(selectPayload)));
-const eraseAllData = () => (dispatch) => {
-  dispatch(dataErased());
-  dispatch(account.erase());
-};
 
 beforeEach(async () => {
   store = await launchOnboarded({minutes: 3, seated: true, silence: true});
@@ -73,7 +68,7 @@ test('the request is aborted at 15 seconds, and not before', async () => {
 test.each([
   ['editing the question', () => editQuestion('Tired eyes')],
   ['signing out', signOut],
-  ['deleting all data', eraseAllData],
+  ['deleting all data', eraseEverything],
 ])('%s aborts the request, and no result follows', async (_, interrupt) => {
   backend.reply = {delaySec: 5};
   send();
@@ -89,7 +84,7 @@ test('deleting all data forgets the question, and a sign-in under way never land
   backend.reply = {delaySec: 5};
   store.dispatch(signIn({email: 'user@example.com', accessCode: 'ABCD'}));
   await pass(1);
-  store.dispatch(eraseAllData());
+  store.dispatch(eraseEverything());
   await pass(20);
   expect(select(selectAccount)).toMatchObject({user: null, question: ''});
 });

@@ -23,7 +23,7 @@ export default function Question() {
         limit={TEXT_LIMITS.question}
         onChange={(text) => dispatch(editQuestion(text))}
       />
-      {needsUrgentHelp(question) && (
+      {question !== '' && needsUrgentHelp(question) && (
         <Note role="alert" testID="urgent-help" text={t('askAi.urgentHelp')} />
       )}
     </View>
