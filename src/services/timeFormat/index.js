@@ -5,4 +5,4 @@ import {uses24HourClock} from 'react-native-localize';
 export const showTime = (time) =>
   uses24HourClock()
     ? time
-    : DateTime.fromISO(time, {zone: 'utc', locale: 'en-US'}).toFormat('h:mm a');
+    : DateTime.fromISO(time, {zone: 'utc'}).toFormat('h:mm a');

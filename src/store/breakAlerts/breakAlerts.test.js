@@ -6,6 +6,7 @@ import {
   quit,
   setVisible,
 } from '../../../test/launchNotified';
+import {appStore} from '../../../test/standIns/billing';
 import {notificationCentre as centre} from '../../../test/standIns/notificationCentre';
 import {SCREEN_BREAK_ID} from '../../variables/enums';
 import {switchNotifications} from '../reminders/thunks';
@@ -20,26 +21,28 @@ import {startUp} from '../startUp';
 
 const aMinute = () => startBreak({actionId: SCREEN_BREAK_ID, minutes: 1});
 
-async function begin(guidance = 'text') {
-  const store = await launchNotified({guidance});
+async function begin(guidance = 'text', sound = 'none') {
+  appStore.standing = 'owned';
+  const store = await launchNotified({guidance, sound});
   await perform(store, aMinute());
   return store;
 }
 
-async function beginAndLock(guidance) {
-  const store = await begin(guidance);
+async function beginAndLock(guidance, sound) {
+  const store = await begin(guidance, sound);
   await setVisible(store, false);
   return store;
 }
 
 test.each([
-  ['text', true],
-  ['silent', false],
-  ['voice', false],
+  ['text', 'none', true],
+  ['text', 'rain', false],
+  ['silent', 'none', false],
+  ['voice', 'none', false],
 ])(
-  'a locked phone marks the end of a %s break once (sound: %s)',
-  async (guidance, sound) => {
-    await beginAndLock(guidance);
+  'a locked phone marks the end of a %s break with sound %s once (aloud: %s)',
+  async (guidance, ambience, sound) => {
+    await beginAndLock(guidance, ambience);
     const atMs = Date.now() + 60_000;
     await centre.run(120);
     expect(centre.alerts).toEqual([{title: 'Your break is over', atMs, sound}]);

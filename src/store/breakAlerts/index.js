@@ -13,7 +13,7 @@ export default {
     });
     listen({
       actionCreator: breakRanOut,
-      effect: ({payload}, {dispatch}) => dispatch(hastenEndAlert(payload)),
+      effect: (action, {dispatch}) => dispatch(hastenEndAlert()),
     });
   },
 };

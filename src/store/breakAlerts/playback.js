@@ -6,12 +6,14 @@ import {
   stopPlayback,
 } from '../../services/notifications';
 import {t} from '../../translations';
+import {CHIME_MS} from '../../variables/sounds';
 import {selectForeground} from '../app/slice';
 import {changed} from '../events';
-import {selectPlaysAloud} from './selectors';
+import {selectSession} from '../session/selectors';
+import {selectBreakIsAudible} from '../sound/selectors';
 
-// Out of sight, the chime and the fade need the service for as long as they sound.
-const LAST_SOUND_MS = 4000;
+// The chime needs the service, and so does the timer that unloads it.
+const AFTER_END_MS = CHIME_MS + 500;
 
 async function start() {
   try {
@@ -33,7 +35,7 @@ export function servePlayback(listen) {
   let serving = false;
 
   async function update(state) {
-    const aloud = selectPlaysAloud(state);
+    const aloud = selectBreakIsAudible(state);
     if (serving && !aloud) {
       await stopPlayback();
       serving = false;
@@ -45,11 +47,11 @@ export function servePlayback(listen) {
   }
 
   listen({
-    predicate: changed(selectPlaysAloud, selectForeground),
+    predicate: changed(selectBreakIsAudible, selectForeground),
     async effect(action, {getState, cancelActiveListeners, delay}) {
       cancelActiveListeners();
-      if (serving && !selectForeground(getState())) {
-        await delay(LAST_SOUND_MS);
+      if (serving && selectSession(getState())?.status === 'completed') {
+        await delay(AFTER_END_MS);
       }
       await inTurn(() => update(getState()));
     },
