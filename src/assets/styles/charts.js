@@ -16,11 +16,11 @@ const ON_DARK = {
 
 export const sleepInks = (colors) => (colors.dark ? ON_DARK : ON_LIGHT);
 
-/** Strokes on a square of `chartSize.tile`: dots, slants and dashes. Deep sleep is solid. */
+/** Strokes on a square of `chartSize.tile`: dots, slants and uprights. Deep sleep is solid. */
 export const TEXTURES = {
   light: {d: 'M3.5 3.5h.01', strokeWidth: 1.8, opacity: 0.6},
   rem: {d: 'M-1 1l2-2M0 7l7-7M6 8l2-2', strokeWidth: 1.3, opacity: 0.55},
-  unspecified: {d: 'M2 3.5h3', strokeWidth: 1, opacity: 0.55},
+  unspecified: {d: 'M3.5 0v7', strokeWidth: 1, opacity: 0.35},
 };
 
 export const chartSize = {
@@ -33,4 +33,5 @@ export const chartSize = {
   curve: 72,
   trend: 140,
   label: 12,
+  labelColumn: 26,
 };

@@ -1,19 +1,14 @@
-import {roundParts, sum} from './lists.js';
+import {sum} from './lists.js';
 
 const DEEPEST_FIRST = ['deep', 'light', 'rem', 'unspecified'];
 
-/** The kinds of sleep in a night, with their minutes and shares that add up to 100. */
+/** The kinds of sleep in a night, each with its minutes and its share. */
 export function sleepParts({stages, asleepMin}) {
   const minutesOf = stages ?? {unspecified: asleepMin};
-  const present = DEEPEST_FIRST.filter((part) => minutesOf[part] > 0);
-  const percents = roundParts(
-    present.map((part) => minutesOf[part]),
-    (minutes) => Math.round((100 * minutes) / asleepMin),
-  );
-  return present.map((part, index) => ({
+  return DEEPEST_FIRST.filter((part) => minutesOf[part] > 0).map((part) => ({
     part,
     minutes: minutesOf[part],
-    percent: percents[index],
+    percent: Math.round((100 * minutesOf[part]) / asleepMin),
   }));
 }
 

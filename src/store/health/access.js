@@ -29,9 +29,7 @@ export const allowHealth = () => async (dispatch) => {
   await dispatch(adopt(await readAccess()));
 };
 
-export const switchHealthOff = () => (dispatch) => {
-  dispatch(accessNoted(null));
-  return dispatch(changeSettings({healthAsked: false, healthGranted: false}));
-};
+export const switchHealthOff = () =>
+  changeSettings({healthAsked: false, healthGranted: false});
 
 export const openHealthSettings = () => () => openSettings();

@@ -24,7 +24,7 @@ export default {
       'To see sleep and heart data, install or update Health Connect in the Play Store.',
   },
   maybeRefused:
-    'No sleep or heart data in these four weeks. If you expected some, check what Health shares with this app.',
+    'No sleep or heart data in these four weeks. If you expected some, check this app’s access in Health, under your picture, then Apps.',
   withheld: 'Not shared with this app: {{metrics}}.',
   noHistory:
     'Without access to past data, nights from over 30 days before you gave access stay hidden.',
@@ -78,11 +78,12 @@ export default {
     rem: 'REM',
     light: 'Light',
     deep: 'Deep',
-    unspecified: 'Unstaged',
+    unspecified: 'No stage',
     inBed: 'In bed',
     nap: 'Nap',
   },
   asleep: 'Asleep',
+  awakeFor: 'Awake {{time}}',
   stages: 'Stages',
   fellAsleep: 'Fell asleep',
   woke: 'Woke',
@@ -90,8 +91,8 @@ export default {
   gotUp: 'Got up',
   clockForward: 'The clock went forward {{time}} meanwhile.',
   clockBack: 'The clock went back {{time}} meanwhile.',
-  source_one: 'Source: {{names}}',
-  source_other: 'Sources: {{names}}',
+  source_one: 'Sleep source: {{names}}',
+  source_other: 'Sleep sources: {{names}}',
   laneText_one: '{{part}}: one stretch, from {{first}} to {{last}}',
   laneText_other:
     '{{part}}: {{count}} stretches between {{first}} and {{last}}, the longest {{longest}}',

@@ -29,7 +29,7 @@ function pathOf({lines, lowest, highest}) {
       .map((length) => length.toFixed(1))
       .join(' ');
   // The last stroke makes a dot of a reading that stands alone.
-  return lines.map((line) => `M${line.map(place).join('L')}h.1`).join('');
+  return lines.map((line) => `M${line.map(place).join('L')}h1`).join('');
 }
 
 export default function HeartCurve({curve}) {

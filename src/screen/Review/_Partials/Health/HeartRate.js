@@ -10,7 +10,7 @@ import HourAxis from './HourAxis';
 import Pair from './Pair';
 
 /** Reads a night's heart rate, which can be thousands of samples, once that night is opened. */
-export default function HeartRate({course: {fromMs, toMs, marks}, clock}) {
+export default function HeartRate({course: {fromMs, toMs, marks}}) {
   const {t} = useTranslation();
   const {attempt, failure} = useAttempt({overlap: true});
   const [curve, setCurve] = useState();
@@ -46,7 +46,7 @@ export default function HeartRate({course: {fromMs, toMs, marks}, clock}) {
         <>
           <Caption>{t('health.heartRange', curve)}</Caption>
           <HeartCurve curve={curve} />
-          <HourAxis marks={marks} clock={clock} />
+          <HourAxis marks={marks} />
         </>
       )}
       <FailureNote failure={failure} onRetry={read} />

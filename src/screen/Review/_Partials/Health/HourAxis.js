@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {LARGE_TEXT} from '../../../../assets/styles';
 import {textScale} from '../../../../services/textSize';
 import Caption from './Caption';
-import {asPercent} from './words';
+import {asPercent, clockText} from './words';
 
 const styles = StyleSheet.create({
   axis: {flexDirection: 'row', overflow: 'hidden'},
@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
   mark: {width: '100%', marginRight: '-100%', alignItems: 'center'},
 });
 
-export default function HourAxis({marks, clock}) {
+export default function HourAxis({marks}) {
   const shown =
     textScale() >= LARGE_TEXT
       ? marks
@@ -23,7 +23,7 @@ export default function HourAxis({marks, clock}) {
         <View
           key={mark.atMs}
           style={[styles.mark, {left: asPercent(mark.at - 0.5)}]}>
-          <Caption>{clock(mark).replace(':00 ', ' ')}</Caption>
+          <Caption>{clockText(mark).replace(':00 ', ' ')}</Caption>
         </View>
       ))}
     </View>

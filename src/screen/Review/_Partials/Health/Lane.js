@@ -5,7 +5,7 @@ import {themedStyles, useColors} from '../../../../assets/styles';
 import {chartSize, sleepInks} from '../../../../assets/styles/charts';
 import Caption from './Caption';
 import Pair from './Pair';
-import {asPercent, durationText, joinWords} from './words';
+import {asPercent, clockText, durationText, joinWords} from './words';
 
 // Half a minute awake would otherwise be too thin to see.
 const THINNEST_SHARE = 0.004;
@@ -19,7 +19,7 @@ const useStyles = themedStyles((colors) => ({
   },
 }));
 
-export default function Lane({lane, clock}) {
+export default function Lane({lane}) {
   const {t} = useTranslation();
   const {part, minutes, percent, runs} = lane;
   const ink = sleepInks(useColors())[part];
@@ -43,8 +43,8 @@ export default function Lane({lane, clock}) {
         aria-label={t('health.laneText', {
           part: name,
           count: runs.length,
-          first: clock(lane.start),
-          last: clock(lane.end),
+          first: clockText(lane.start),
+          last: clockText(lane.end),
           longest: durationText(lane.longestMin),
         })}
         style={useStyles().track}>

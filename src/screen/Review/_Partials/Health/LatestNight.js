@@ -29,7 +29,11 @@ export default function LatestNight({
       value: durationText(night.inBedMin),
     },
   ].filter(Boolean);
-  const about = joinWords(course && spanText(course), nightRemark(night));
+  const about = joinWords(
+    course && spanText(course),
+    stages?.awake && t('health.awakeFor', {time: durationText(stages.awake)}),
+    nightRemark(night),
+  );
 
   return (
     <View testID="latest-night" style={layout.stack}>

@@ -8,7 +8,7 @@ import HeartRate from './HeartRate';
 import Pair from './Pair';
 import Timeline from './Timeline';
 import {
-  clockWriter,
+  clockText,
   durationText,
   heartFacts,
   isNamedKind,
@@ -23,7 +23,6 @@ const styles = StyleSheet.create({
 export default function NightDetail({night}) {
   const {t} = useTranslation();
   const {course, naps, sources} = night;
-  const clock = clockWriter();
   const slept = night.asleepMin !== null;
   return (
     <View style={styles.detail}>
@@ -36,11 +35,11 @@ export default function NightDetail({night}) {
             facts={[
               {
                 label: t(slept ? 'health.fellAsleep' : 'health.wentToBed'),
-                value: clock(course.start),
+                value: clockText(course.start),
               },
               {
                 label: t(slept ? 'health.woke' : 'health.gotUp'),
-                value: clock(course.end),
+                value: clockText(course.end),
               },
               {
                 label: t('health.parts.inBed'),
@@ -58,13 +57,13 @@ export default function NightDetail({night}) {
               )}
             </Caption>
           )}
-          {slept && <Timeline night={night} clock={clock} />}
-          <HeartRate course={course} clock={clock} />
+          {slept && <Timeline night={night} />}
+          <HeartRate course={course} />
         </>
       )}
       {naps.map((nap) => (
         <Pair key={nap.start.atMs}>
-          <Copy>{joinWords(t('health.parts.nap'), spanText(nap, clock))}</Copy>
+          <Copy>{joinWords(t('health.parts.nap'), spanText(nap))}</Copy>
           <Copy strong>{durationText(nap.minutes)}</Copy>
         </Pair>
       ))}

@@ -15,7 +15,7 @@ import {durationText, nightName, nightRemark} from './words';
 
 const styles = StyleSheet.create({
   flush: {paddingTop: 0},
-  row: {paddingVertical: gap.small},
+  row: {alignItems: 'flex-start', paddingVertical: gap.small},
   closed: {paddingRight: size.icon + gap.small},
   lines: {flex: 1, gap: gap.tight},
 });

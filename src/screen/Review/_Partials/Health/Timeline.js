@@ -7,13 +7,13 @@ import Lane from './Lane';
 const styles = StyleSheet.create({timeline: {gap: gap.tight}});
 
 /** A lane for each stage, so that place and name tell them apart. */
-export default function Timeline({night, clock}) {
+export default function Timeline({night}) {
   return (
     <View style={styles.timeline}>
       {lanesOf(night).map((lane) => (
-        <Lane key={lane.part} lane={lane} clock={clock} />
+        <Lane key={lane.part} lane={lane} />
       ))}
-      <HourAxis marks={night.course.marks} clock={clock} />
+      <HourAxis marks={night.course.marks} />
     </View>
   );
 }

@@ -6,6 +6,9 @@ import {chartSize} from '../../../../assets/styles/charts';
 import {textScale} from '../../../../services/textSize';
 import {dateText, isDuration, valueText} from './words';
 
+// Text in a drawing does not follow the system's size by itself.
+const enlarged = (points) => points * Math.min(textScale(), 2);
+
 const themeOf = (colors) => ({
   background: colors.surface,
   plotBackground: colors.surface,
@@ -16,7 +19,7 @@ const themeOf = (colors) => ({
   series: [colors.primary],
   typography: {
     fontFamily: fonts.regular,
-    axisLabelSize: chartSize.label * Math.min(textScale(), 2),
+    axisLabelSize: enlarged(chartSize.label),
   },
 });
 
@@ -74,6 +77,7 @@ export default function TrendChart({
                 ? t('health.hours', {hours: value})
                 : `${value}`
             }
+            yAxisLabelWidth={enlarged(chartSize.labelColumn)}
             showHorizontalGridLines
             legend={false}
             theme={themeOf(colors)}

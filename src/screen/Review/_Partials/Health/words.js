@@ -1,6 +1,6 @@
-import {addDays, formatDay, momentIn} from '../../../../rules/calendar';
+import {addDays, formatDay} from '../../../../rules/calendar';
 import {FEWEST_FOR_USUAL} from '../../../../rules/health/trends';
-import {uses24Hours} from '../../../../services/hourCycle';
+import {showTime} from '../../../../services/timeFormat';
 import {t} from '../../../../translations';
 
 export const asPercent = (share) => `${(100 * share).toFixed(3)}%`;
@@ -13,18 +13,16 @@ export function durationText(total) {
   }
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
   return hours > 0
-    ? t(minutes > 0 ? 'health.hoursMinutes' : 'health.hours', {hours, minutes})
+    ? t('health.hoursMinutes', {hours, minutes})
     : t('common.minutes', {count: minutes});
 }
 
-/** Gives a function that writes a stamp as the clock read there and then. */
-export function clockWriter() {
-  const pattern = uses24Hours() ? 'HH:mm' : 'h:mm a';
-  return ({wallMs}) => momentIn(wallMs, 'utc').toFormat(pattern);
-}
+/** A stamp as the clock read there and then. */
+export const clockText = ({wallMs}) =>
+  showTime(new Date(wallMs).toISOString().slice(11, 16));
 
-export const spanText = ({start, end}, write = clockWriter()) =>
-  t('health.span', {from: write(start), to: write(end)});
+export const spanText = ({start, end}) =>
+  t('health.span', {from: clockText(start), to: clockText(end)});
 
 export const dateText = (date) => formatDay(date, 'd LLL');
 
