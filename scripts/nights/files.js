@@ -39,7 +39,7 @@ export function runOnPath(usage, command) {
     // npm moves to the project's root, and notes in INIT_CWD where the user was.
     command(resolve(process.env.INIT_CWD ?? '', paths[0]));
   } catch (error) {
-    console.error(error.message);
+    console.error(error.message.replace(/\s+/g, ' '));
     process.exitCode = 1;
   }
 }
