@@ -3,11 +3,12 @@ import {fileURLToPath} from 'node:url';
 import {CHIME_MS, LOOP_SEC} from '../src/variables/sounds.js';
 import {bed} from './sounds/bed.js';
 import {seeded} from './sounds/chance.js';
+import {kurtosis, trebleShare} from './sounds/character.js';
 import {chime} from './sounds/chime.js';
 import {decode, encode, loudness} from './sounds/ffmpeg.js';
 import {playLooped, withLoopFade} from './sounds/loop.js';
 import {rain} from './sounds/rain.js';
-import {clickDb, seamDb} from './sounds/seam.js';
+import {clickDb, seamDb, wanderDb} from './sounds/seam.js';
 import {shaped} from './sounds/signal.js';
 import {water} from './sounds/water.js';
 
@@ -40,13 +41,17 @@ function asHeard(name, clip) {
 
 function measure(name, path) {
   const clip = decode(path);
+  const heard = asHeard(name, clip);
   return {
     kB: Math.round(statSync(path).size / 1000),
-    ...loudness(asHeard(name, clip)),
+    ...loudness(heard),
+    treblePercent: Math.round(100 * trebleShare(heard)),
     clickDb: clickDb(clip),
     ...(LOOP_SEC[name] && {
+      kurtosis: Number(kurtosis(heard).toFixed(1)),
       seamDb: seamDb(clip),
       poorSeamDb: seamDb(clip, POOR_PLAYERS),
+      wanderDb: wanderDb(clip),
     }),
   };
 }

@@ -11,6 +11,9 @@ function splash(hz, decaySec, chance) {
   return band(burst, hz * 0.7, hz * 1.5);
 }
 
+// One sharp drop would startle, and would give the loop away each time it came round.
+const tamed = (side) => side.map((value) => 6 * Math.tanh(value / 6));
+
 /** Steady rain in a garden: a far wash, patter on leaves, drips close by and a puddle. */
 export function rain(lengthSec, chance) {
   const gust = chance.drift(5);
@@ -34,9 +37,9 @@ export function rain(lengthSec, chance) {
         (sec) => 1 + 0.1 * gust(sec),
       ),
     );
-  const patter = shower(420, 9, () =>
+  const patter = shower(380, 7, () =>
     splash(
-      chance.logBetween(1100, 6000),
+      chance.logBetween(900, 4800),
       chance.logBetween(0.0008, 0.004),
       chance,
     ),
@@ -51,12 +54,12 @@ export function rain(lengthSec, chance) {
   const puddle = shower(7, 3, () =>
     bubble(chance.logBetween(1100, 3800), chance.between(0.04, 0.14)),
   );
-  const near = mix([patter, 0], [drips, -5], [puddle, -15]);
+  const near = mix([patter, 0], [drips, -4], [puddle, -13]).map(tamed);
 
   return mix(
     [near, 0],
     [echoes(near, 0.3, chance), -8],
-    [wash(500, 5000), -7],
-    [wash(110, 700), -7],
+    [wash(500, 4200), -8],
+    [wash(110, 700), -6],
   );
 }

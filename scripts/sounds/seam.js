@@ -1,5 +1,5 @@
 import {playLooped} from './loop.js';
-import {power, samplesIn} from './signal.js';
+import {power, RATE, samplesIn} from './signal.js';
 
 const EDGE = samplesIn(0.01);
 const HALF_WINDOW = samplesIn(0.5);
@@ -18,15 +18,30 @@ export function clickDb(clip) {
   return decibels(Math.max(...edges.map((value) => value ** 2)));
 }
 
-/** How far the second around a restart is from the mean level, for the worse of the two players. */
-export function seamDb(clip, {stallSec = 0, skewSec = 0} = {}) {
-  const heard = playLooped(clip, 2, {stallSec, skewSec});
-  const {length} = clip[0];
+/** Of the seconds around these samples, how far the worst is from the mean level. */
+function furthestDb(heard, centres) {
   const mean = powerOf(heard);
-  return [length, length / 2 - samplesIn(skewSec)]
-    .map((end) => end + samplesIn(stallSec / 2))
-    .map((at) =>
-      decibels(powerOf(heard, at - HALF_WINDOW, at + HALF_WINDOW) / mean),
-    )
-    .sort((a, b) => Math.abs(b) - Math.abs(a))[0];
+  const offDb = (at) =>
+    decibels(powerOf(heard, at - HALF_WINDOW, at + HALF_WINDOW) / mean);
+  return Math.max(...centres.map((at) => Math.abs(offDb(at))));
 }
+
+/** The change in level where either player restarts. */
+export function seamDb(clip, {stallSec = 0, skewSec = 0} = {}) {
+  const {length} = clip[0];
+  return furthestDb(
+    playLooped(clip, 2, {stallSec, skewSec}),
+    [length, length / 2 - samplesIn(skewSec)].map(
+      (end) => end + samplesIn(stallSec / 2),
+    ),
+  );
+}
+
+/** The same for every second of the loop: how much the sound moves by itself. */
+export const wanderDb = (clip) =>
+  furthestDb(
+    playLooped(clip, 1),
+    Array.from({length: clip[0].length / RATE}, (_, sec) =>
+      samplesIn(sec + 0.5),
+    ),
+  );

@@ -18,10 +18,11 @@ function gurgle(lengthSec, chance) {
   const clip = silence(lengthSec);
   for (const {hz, pan} of EDDIES) {
     const flow = chance.drift(1.7);
-    const gulpsPerSec = (sec) => (2.5 + hz / 250) * (1 + 0.6 * flow(sec));
+    const gulpsPerSec = (sec) => (0.5 + hz / 260) * (1 + 0.6 * flow(sec));
     for (const gulpSec of chance.arrivals(lengthSec, gulpsPerSec)) {
       const gulpHz = hz * chance.logBetween(0.75, 1.33);
-      const strength = chance.logBetween(0.35, 1);
+      // Large bubbles ring for longer, and would boom at the strength of small ones.
+      const strength = Math.sqrt(gulpHz) * chance.logBetween(0.35, 1);
       for (const afterSec of chance.arrivals(0.12, () => 30)) {
         place(
           clip,
@@ -60,8 +61,8 @@ function riffle(lengthSec, chance) {
 export function water(lengthSec, chance) {
   const near = mix(
     [gurgle(lengthSec, chance), 0],
-    [riffle(lengthSec, chance), -5],
+    [riffle(lengthSec, chance), -6],
   );
   const current = [0, 1].map(() => band(noise(lengthSec, chance), 120, 600));
-  return mix([near, 0], [echoes(near, 0.35, chance), -9], [current, -13]);
+  return mix([near, 0], [echoes(near, 0.35, chance), -10], [current, -13]);
 }
