@@ -1,10 +1,13 @@
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {selectUnlocked} from '../store/billing/slice';
 import {buyUnlock, restoreUnlock} from '../store/billing/thunks';
 import useAttempt from './useAttempt';
 
 /** Buying and restoring, one at a time, with the last `outcome` or `failure` for a PurchaseNote. */
 export default function usePurchase() {
   const {attempt, busy, failure} = useAttempt();
+  const unlocked = useSelector(selectUnlocked);
   const [last, setLast] = useState({});
   const asking = (request) => () =>
     attempt(async (dispatch) => {
@@ -17,6 +20,7 @@ export default function usePurchase() {
     buying: busy && last.request === buyUnlock,
     restoring: busy && last.request === restoreUnlock,
     outcome: last.outcome,
-    failure,
+    // A store can report a failure and then complete the purchase after all.
+    failure: unlocked && last.request === buyUnlock ? null : failure,
   };
 }

@@ -48,6 +48,15 @@ test.each([
   expect(unlocked()).toBe(true);
 });
 
+test('a failed purchase that the store then completes is no longer called failed', async () => {
+  await openUnlock();
+  appStore.sheet = 'failed';
+  await tap('Unlock');
+  await storeAnnounces('owned');
+  expectText(/The unlock is yours/);
+  expect(screen.queryByText(/failed/)).toBeNull();
+});
+
 test('a pending payment is taken once, and unlocks only when it clears', async () => {
   await openUnlock();
   appStore.sheet = 'pending';

@@ -1,6 +1,6 @@
 export default {
   label: 'Background sound',
-  names: {none: 'No sound', rain: 'Rain', water: 'Water'},
+  names: {rain: 'Rain', water: 'Water', none: 'Neither'},
   offInSilence: 'Rain and water are off in silent mode.',
   failure: {
     playback: 'That sound could not be played. Your break goes on without it.',

@@ -7,9 +7,12 @@ import Copy from '../../../components/Common/Copy';
 import {selectUnlocked} from '../../../store/billing/slice';
 import {selectSession} from '../../../store/session/selectors';
 import {chooseSound} from '../../../store/session/thunks';
-import {SOUNDS} from '../../../variables/enums';
 
-const ICONS = {rain: 'weather-rainy', water: 'waves'};
+const CHOICES = [
+  {value: 'rain', icon: 'weather-rainy'},
+  {value: 'water', icon: 'waves'},
+  {value: 'none'},
+];
 
 // As tall as the chips, so that nothing moves under the finger that chose Silent.
 const styles = StyleSheet.create({off: {minHeight: size.target}});
@@ -32,11 +35,11 @@ export default function SoundChoice({attempt}) {
     <ChoiceGroup
       hideLabel
       label={t('sound.label')}
-      columns={SOUNDS.length}
-      options={SOUNDS.map((value) => ({
+      columns={CHOICES.length}
+      options={CHOICES.map(({value, icon}) => ({
         value,
         label: t(`sound.names.${value}`),
-        icon: ICONS[value],
+        icon,
         compact: true,
       }))}
       value={sound}
