@@ -19,21 +19,21 @@ const WEEKS_AHEAD = [0, 1, 2, 3, 4, 5];
 
 const byTime = (a, b) => a.atMs - b.atMs;
 
-const clocksChangeAhead = (nowMs, zone) =>
-  new Set(
-    [-1, ...WEEKS_AHEAD].map(
-      (week) => momentIn(nowMs + 7 * week * DAY_MS, zone).offset,
-    ),
-  ).size > 1;
+/** The weeks ahead, each taken with a few days' margin, in which the clocks change. */
+function findChangeWeeks({nowMs, zone}) {
+  const offsetIn = (days) => momentIn(nowMs + days * DAY_MS, zone).offset;
+  return WEEKS_AHEAD.filter(
+    (week) => offsetIn(7 * week - 3) !== offsetIn(7 * week + 7),
+  );
+}
 
 /** The slot as a weekly repeat, or null if it has a coming day that a repeat would get wrong. */
-function asRepeat(slot, {nowMs, zone}, clocksChange) {
+function asRepeat(slot, {nowMs, zone}, changeWeeks) {
   const first = alarmOf(slot, 0, zone);
   const next = first.atMs > nowMs ? first : alarmOf(slot, 1, zone);
   const interrupted =
     slot.hiddenDays.some((day) => day >= next.day) ||
-    (clocksChange &&
-      WEEKS_AHEAD.some((week) => alarmOf(slot, week, zone).shifted));
+    changeWeeks.some((week) => alarmOf(slot, week, zone).shifted);
   return interrupted
     ? null
     : {...next, id: `${slot.actionId} weekly ${slot.weekday}`, weekly: true};
@@ -77,9 +77,9 @@ export function planReminders(wishes, now, room) {
   const slots = slotsOf(wishes, addDays(today, -1));
 
   const mayRepeat = room.repeats && slots.length <= MAX_SLOTS;
-  const clocksChange = mayRepeat && clocksChangeAhead(nowMs, zone);
+  const changeWeeks = findChangeWeeks(now);
   const repeats = slots.map(
-    (slot) => mayRepeat && asRepeat(slot, now, clocksChange),
+    (slot) => mayRepeat && asRepeat(slot, now, changeWeeks),
   );
   const weekly = repeats.filter(Boolean);
   const datedSlots = slots.filter((_, index) => !repeats[index]);

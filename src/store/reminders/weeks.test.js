@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import {DateTime} from 'luxon';
+import {Platform} from 'react-native';
 import {getTimeZone} from 'react-native-localize';
 import {disk} from '../../../test/disk';
 import {kill} from '../../../test/launch';
@@ -110,8 +111,9 @@ function dueWithin(halfHours, model, now) {
           model.decisions[`${actionId} ${moment.weekNumber}`] !== 'pause',
       )
       .map(({actionId, time}) => {
-        // The time is read on the clock as it stood before any jump.
-        const {offset} = moment.minus({minutes: 1});
+        // A skipped time is read on the clock as it stood before the jump.
+        const skipped = !wallClock(moment).endsWith(time);
+        const {offset} = moment.minus({minutes: Number(skipped)});
         const wallMs = Date.parse(`${moment.toISODate()}T${time}Z`);
         return [actionId, new Date(wallMs - offset * 60_000).toISOString()];
       });
@@ -172,5 +174,6 @@ test('over edits, pauses, daylight saving and four weeks unopened, each reminder
         ).toEqual(expected.sort());
       },
     ),
-    {numRuns: 25},
+    // On Android every delivery replans, so a run costs more.
+    {numRuns: Platform.select({ios: 50, android: 12})},
   ));
