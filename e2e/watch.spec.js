@@ -29,24 +29,28 @@ test('a break on the watch reaches Review once sync is on', async ({app}) => {
   await expect(app.text('breaks 0, feelings 0')).toBeVisible();
 });
 
-test('sync and zod load only once a watch is paired', async ({app, page}) => {
-  const scripts = [];
-  page.on('response', (response) => {
-    if (/static\/.*\.js$/.test(response.url())) {
-      scripts.push(response.text());
-    }
-  });
-  const loaded = async () => {
-    const code = (await Promise.all(scripts)).join();
-    return ['watchSnapshot', 'ZodError'].filter((word) => code.includes(word));
+test('a paused plan reaches the watch, by code that a launch without one never runs', async ({
+  app,
+  page,
+}) => {
+  const runBy = async (work) => {
+    await page.coverage.startJSCoverage();
+    await work();
+    const scripts = await page.coverage.stopJSCoverage();
+    return ['watchSnapshot', 'ZodError'].filter((word) =>
+      scripts.some(({source}) => source?.includes(word)),
+    );
   };
-  await app.launch();
-  await app.button('Accept').waitFor();
-  expect(await loaded()).toEqual([]);
-  await app.press('Accept');
-  await app.openTab('Settings');
-  await app.toggle('Sample watch');
-  await expect.poll(loaded).toHaveLength(2);
+  expect(await runBy(() => app.begin())).toEqual([]);
+  const syncPausedPlan = async () => {
+    await app.press("Pause today's plan");
+    await app.press('No time');
+    await app.openTab('Settings');
+    await app.toggle('Sample watch');
+    await app.toggle('Sync plans');
+    await app.text('The watch shows that today’s plan is paused.').waitFor();
+  };
+  expect(await runBy(syncPausedPlan)).toHaveLength(2);
 });
 
 tour('watch sync', async (app, check) => {

@@ -22,7 +22,7 @@ async function findPlans(db, today) {
 /** Brings the queued snapshot up to date, and resolves to it. */
 export async function queueSnapshot(db, sync, {today, nowMs}) {
   const queued = JSON.parse(await findMark(db, 'watchSnapshot'));
-  const plans = await findPlans(db, today);
+  const plans = sync.plans && (await findPlans(db, today));
   const snapshot = nextSnapshot(queued, {sync, plans}, nowMs);
   if (snapshot !== queued) {
     await setMark(db, 'watchSnapshot', JSON.stringify(snapshot));

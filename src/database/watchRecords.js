@@ -1,65 +1,54 @@
-import {feedbackFrom, sessionFrom, supersedes} from '../rules/watch/merge';
-import {newId} from '../services/ids';
-import {saveFeedback} from './feedback';
-import {putRow} from './rows';
-import {saveSession} from './sessions';
+import {sessionFrom} from '../rules/watch/session';
+import {mergeRows} from './mergeRows';
 
-const findOrigin = (db, id) =>
-  db.getFirstAsync('SELECT source, updatedAt FROM sessions WHERE id = ?', [id]);
+// Only the feeling is replaced: a stored reason and note stay.
+const LATER_FEELING_WINS = `ON CONFLICT (sessionId) DO UPDATE
+  SET feeling = excluded.feeling, updatedAt = excluded.updatedAt
+  WHERE excluded.updatedAt > updatedAt`;
 
-const findFeeling = (db, table, sessionId) =>
-  db.getFirstAsync(`SELECT * FROM ${table} WHERE sessionId = ?`, [sessionId]);
-
-/** Resolves to whether the session was stored. */
-async function mergeBreak(db, record) {
-  const stored = await findOrigin(db, record.id);
-  const wins = stored?.source !== 'phone' && supersedes(record, stored);
-  if (wins) {
-    await saveSession(db, sessionFrom(record));
-  }
-  return wins;
-}
-
-/** Resolves to whether feedback was stored. A feeling waits until its break has come. */
-async function mergeFeeling(db, {sessionId, feeling, updatedAt}) {
-  const record = {sessionId, feeling, updatedAt};
-  const session = await findOrigin(db, sessionId);
-  const table = session ? 'feedback' : 'waitingFeelings';
-  const stored = await findFeeling(db, table, sessionId);
-  if (session?.source === 'phone' || !supersedes(record, stored)) {
-    return false;
-  }
-  await (session
-    ? saveFeedback(db, feedbackFrom(record, stored, newId()))
-    : putRow(db, table, record));
-  return Boolean(session);
-}
-
-const takeWaitingFeelings = (db, sessionIds) =>
-  db.getAllAsync(
-    `DELETE FROM waitingFeelings
-     WHERE sessionId IN (${sessionIds.map(() => '?')}) RETURNING *`,
-    sessionIds,
+async function mergeBreaks(db, breaks) {
+  const phoneSessions = await db.getAllAsync(
+    `SELECT id FROM sessions WHERE id IN (SELECT value FROM json_each(?)) AND source = 'phone'`,
+    [JSON.stringify(breaks.map(({id}) => id))],
   );
+  const taken = new Set(phoneSessions.map(({id}) => id));
+  const sessions = breaks.filter(({id}) => !taken.has(id)).map(sessionFrom);
+  return mergeRows(db, 'sessions', sessions);
+}
+
+const holdFeelings = (db, feelings) =>
+  db.runAsync(
+    `INSERT INTO waitingFeelings
+     SELECT value ->> 'sessionId', value ->> 'feeling', value ->> 'updatedAt'
+     FROM json_each(?) WHERE true ${LATER_FEELING_WINS}`,
+    [JSON.stringify(feelings)],
+  );
+
+/** Each held feeling whose break has come becomes its feedback, under the break's id. */
+async function releaseFeelings(db) {
+  const {changes} = await db.runAsync(
+    `INSERT INTO feedback (id, sessionId, feeling, note, createdAt, updatedAt)
+     SELECT id, id, feeling, '', held.updatedAt, held.updatedAt
+     FROM waitingFeelings AS held CROSS JOIN sessions ON id = sessionId
+     WHERE source = 'watch' ${LATER_FEELING_WINS} ON CONFLICT DO NOTHING`,
+  );
+  await db.execAsync(
+    'DELETE FROM waitingFeelings WHERE EXISTS (SELECT 1 FROM sessions WHERE id = sessionId)',
+  );
+  return changes;
+}
 
 /** Stores checked records from a watch. Resolves to the names of the tables that changed. */
 export async function mergeWatchRecords(db, {breaks, feelings}) {
-  const changed = new Set();
-  for (const record of breaks) {
-    if (await mergeBreak(db, record)) {
-      changed.add('sessions');
-    }
+  if (breaks.length + feelings.length === 0) {
+    return [];
   }
-  const waiting = await takeWaitingFeelings(
-    db,
-    breaks.map(({id}) => id),
-  );
-  for (const record of [...waiting, ...feelings]) {
-    if (await mergeFeeling(db, record)) {
-      changed.add('feedback');
-    }
-  }
-  return [...changed];
+  await holdFeelings(db, feelings);
+  const changes = {
+    sessions: await mergeBreaks(db, breaks),
+    feedback: await releaseFeelings(db),
+  };
+  return Object.keys(changes).filter((table) => changes[table] > 0);
 }
 
 export const deleteWatchRecords = (db) =>

@@ -23,7 +23,7 @@ import {saveFeedback} from '../../database/feedback';
 import {saveReminder} from '../../database/reminders';
 import {putRow} from '../../database/rows';
 import {saveSession} from '../../database/sessions';
-import {sessionFrom} from '../../rules/watch/merge';
+import {sessionFrom} from '../../rules/watch/session';
 import {decide} from '../suggestion/decisions';
 
 const {breaks: BREAKS, feelings: FEELINGS} = examples.reports.breaksAndFeelings;
@@ -220,5 +220,23 @@ test('a backlog comes in batches, and then the link falls quiet', async () => {
   expect(await watchBreaks()).toHaveLength(120);
   expect(watch.states.map(({received}) => received.length)).toEqual([
     0, 50, 50, 20,
+  ]);
+});
+
+test('a later feeling leaves a stored note alone', async () => {
+  await launchPaired(ALL_ON);
+  await report({breaks: BREAKS});
+  await write((db) =>
+    saveFeedback(db, {
+      ...FEELING,
+      feeling: 'same',
+      note: 'mine',
+      createdAt: 1,
+      updatedAt: 1,
+    }),
+  );
+  await report({feelings: FEELINGS});
+  expect(await rows('SELECT feeling, note FROM feedback')).toEqual([
+    {feeling: 'better', note: 'mine'},
   ]);
 });
