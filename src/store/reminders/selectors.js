@@ -17,12 +17,18 @@ const isOpen = (action, unlocked) =>
 export const selectReminders = createSelector(
   [selectWishes, selectUnlocked],
   ({reminders}, unlocked) =>
-    reminders.flatMap((reminder) => {
-      const action = findAction(reminder.actionId);
-      return action
-        ? {...reminder, title: action.title, locked: !isOpen(action, unlocked)}
-        : [];
-    }),
+    reminders
+      .flatMap((reminder) => {
+        const action = findAction(reminder.actionId);
+        return action
+          ? {
+              ...reminder,
+              title: action.title,
+              locked: !isOpen(action, unlocked),
+            }
+          : [];
+      })
+      .sort((a, b) => (a.time + a.actionId < b.time + b.actionId ? -1 : 1)),
 );
 
 export const selectSendableWishes = createSelector(

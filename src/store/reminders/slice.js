@@ -15,10 +15,31 @@ const slice = createSlice({
     // The day of the first reminder that the system had no room for.
     runOutDay: null,
   },
-  reducers: {wishesLoaded: merge, accessRead: merge, planApplied: merge},
+  reducers: {
+    wishesLoaded: merge,
+    accessRead: merge,
+    planApplied: merge,
+    // These two show a commit at once. Reading it back would double the wait after a tap.
+    reminderStored({wishes: {reminders}}, {payload}) {
+      const index = reminders.findIndex(
+        ({actionId}) => actionId === payload.actionId,
+      );
+      reminders[index < 0 ? reminders.length : index] = payload;
+    },
+    pauseStored({wishes}, {payload: {day, paused}}) {
+      const others = wishes.pausedDays.filter((other) => other !== day);
+      wishes.pausedDays = paused ? [...others, day] : others;
+    },
+  },
 });
 
-export const {wishesLoaded, accessRead, planApplied} = slice.actions;
+export const {
+  wishesLoaded,
+  accessRead,
+  planApplied,
+  reminderStored,
+  pauseStored,
+} = slice.actions;
 export const {reducer} = slice;
 
 export const selectWishes = (state) => state.reminders.wishes;
