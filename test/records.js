@@ -5,16 +5,20 @@ import {addDays} from '../src/rules/calendar.js';
 /** Quotes, emoji, a line break, right-to-left text, markup, SQL and a string template. */
 export const AWKWARD_TEXT = `"It's" 👩‍👩‍👧 <b>so</b> &amp;\nمرحبا'); DROP TABLE experiments; -- {{count}} $t(common.save) \\n`;
 
+export const NO_RECORDS = {
+  sessions: [],
+  feedback: [],
+  experiments: [],
+  decisions: [],
+  planPauses: [],
+  reminders: [],
+};
+
 export const exportOf = (lists) =>
   JSON.stringify({
     format: 'workday-break',
     formatVersion: 1,
-    sessions: [],
-    feedback: [],
-    experiments: [],
-    decisions: [],
-    planPauses: [],
-    reminders: [],
+    ...NO_RECORDS,
     ...lists,
   });
 

@@ -1,3 +1,4 @@
+import {read, write} from './connection';
 import {setMark} from './marks';
 import {mergeRows} from './mergeRows';
 import {putRow} from './rows';
@@ -19,26 +20,35 @@ export const findNewestExperiments = (db, count) =>
 /**
  * Empties the table and puts the others back. `secure_delete` alone would miss
  * the stray copies that SQLite leaves as it moves a row between pages.
- * Only the id is kept, so that an import cannot bring the text back.
  */
-export async function deleteExperiment(db, id) {
+async function rewriteWithout(db, id) {
   const others = await db.getAllAsync(
     'SELECT * FROM experiments WHERE id != ? ORDER BY rowid',
-    [id],
-  );
-  const {links} = await db.getFirstAsync(
-    `SELECT json_group_object(id, experimentId) AS links FROM sessions
-     INDEXED BY sessionsByExperiment WHERE experimentId IS NOT NULL AND experimentId != ?`,
     [id],
   );
   await db.runAsync('DELETE FROM experiments');
   await mergeRows(db, 'experiments', others);
   await db.runAsync(
-    'UPDATE sessions SET experimentId = value FROM json_each(?) WHERE sessions.id = key',
-    [links],
+    'UPDATE sessions SET experimentId = NULL WHERE experimentId = ?',
+    [id],
   );
+  // Only the id is kept, so that an import cannot bring the text back.
   await setMark(db, DELETED + id, id);
 }
+
+const switchForeignKeys = (position) =>
+  read((db) => db.execAsync(`PRAGMA foreign_keys = ${position}`));
+
+/**
+ * Commits by itself. With foreign keys on, the rewrite would unlink every
+ * session. The three turns queue together, so no other work comes between them.
+ */
+export const deleteExperiment = (id) =>
+  Promise.all([
+    switchForeignKeys('OFF'),
+    write((db) => rewriteWithout(db, id)),
+    switchForeignKeys('ON'),
+  ]);
 
 export async function findDeletedExperimentIds(db) {
   const rows = await db.getAllAsync(

@@ -28,7 +28,7 @@ test('a deleted experiment leaves no text in the bytes of the database or its jo
       await store(history);
       expect(disk.bytes().includes('secret')).toBe(true);
       for (const id of IDS) {
-        await write((db) => deleteExperiment(db, id));
+        await deleteExperiment(id);
         expect(disk.bytes().includes(wordOf(id))).toBe(false);
       }
     }),

@@ -34,6 +34,8 @@ const ADMIT = {
  */
 export async function mergeRecords(db, records) {
   const outcome = {changed: 0, leftOut: {}};
+  // With up to 64 MB of cache, each changed page is written once, at the commit.
+  await db.execAsync('PRAGMA cache_size = -64000');
   for (const table of Object.keys(KEYS)) {
     const offered = records[table];
     const admitted = (await ADMIT[table]?.(db, offered)) ?? offered;

@@ -46,6 +46,7 @@ test('a delete that fails says so and keeps the experiment', async () => {
   disk.failWrites();
   await tap('Delete');
   expect(screen.getByText(/could not be saved/)).toBeVisible();
+  expect(await rows('PRAGMA foreign_keys')).toEqual([{foreign_keys: 1}]);
   await tap('Cancel');
   expect(screen.getByTestId('experiment')).toHaveTextContent(/Stays/);
 });

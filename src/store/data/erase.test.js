@@ -4,6 +4,7 @@ import {deactivateKeepAwake} from 'expo-keep-awake';
 import {disk} from '../../../test/disk';
 import sample from '../../../test/fixtures/export-v1.json';
 import {launchOnboarded, pass, relaunch, rows} from '../../../test/launch';
+import {NO_RECORDS} from '../../../test/records';
 import {files} from '../../../test/standIns/files';
 import {exported, importLists} from '../../../test/transfer';
 import {write} from '../../database/connection';
@@ -11,15 +12,6 @@ import {readSettings} from '../../rules/settings';
 import {startBreak} from '../session/thunks';
 import {changeSettings} from '../settings/thunks';
 import {eraseEverything} from './erase';
-
-const NOTHING = {
-  sessions: [],
-  feedback: [],
-  experiments: [],
-  decisions: [],
-  planPauses: [],
-  reminders: [],
-};
 
 let store;
 beforeEach(async () => {
@@ -35,7 +27,7 @@ test('records, settings and the cached export go, and stay gone', async () => {
   expect(files.under('/caches')).toEqual([]);
   store = await relaunch();
   expect(store.getState().settings).toEqual(readSettings());
-  expect(await exported(store)).toMatchObject(NOTHING);
+  expect(await exported(store)).toMatchObject(NO_RECORDS);
 });
 
 test('no deleted text stays in the bytes of the database or its journal', async () => {
@@ -80,7 +72,7 @@ test('killed halfway, it finishes at the next launch', async () => {
   );
   store = await relaunch();
   expect(store.getState().settings).toEqual(readSettings());
-  expect(await exported(store)).toMatchObject(NOTHING);
+  expect(await exported(store)).toMatchObject(NO_RECORDS);
 });
 
 test('a part that fails is reported, and its retry takes nothing made since', async () => {

@@ -1,4 +1,4 @@
-import {read, write} from '../../database/connection';
+import {read} from '../../database/connection';
 import {
   deleteExperiment,
   findExperiment,
@@ -35,7 +35,7 @@ export const resumeExperiment = (id) => async (dispatch) => {
 export const removeExperiment = (id) => async (dispatch) => {
   // First, so that the experiment never looks gone while a copy is still here.
   await discardExport();
-  await write((db) => deleteExperiment(db, id));
+  await deleteExperiment(id);
   dispatch(experimentDeleted(id));
   dispatch(recordsChanged(['experiments', 'sessions']));
 };

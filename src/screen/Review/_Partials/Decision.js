@@ -1,42 +1,20 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ChoiceGroup from '../../../components/Common/ChoiceGroup';
-import Copy from '../../../components/Common/Copy';
 import FailureNote from '../../../components/Common/FailureNote';
-import {ACTIONS} from '../../../content/catalogue';
 import useAttempt from '../../../hook/useAttempt';
-import {shorterOfKind} from '../../../rules/suggestion';
-import {
-  selectDecision,
-  selectHoldsUntil,
-} from '../../../store/review/selectors';
+import {selectDecision} from '../../../store/review/selectors';
 import {decide} from '../../../store/suggestion/decisions';
-import {selectWish} from '../../../store/suggestion/selectors';
 import {DECISIONS} from '../../../variables/enums';
-import {nameDay, nameDecision} from './wording';
-
-function Effect({action, decision}) {
-  const {t} = useTranslation();
-  const until = useSelector((state) => selectHoldsUntil(state, action.id));
-  const instead = shorterOfKind(ACTIONS, action, useSelector(selectWish));
-  const oneLength = decision === 'shorten' && action.durationsMin.length === 1;
-  const substitute = instead ? 'shortenInstead' : 'shortenNothing';
-  return (
-    <Copy variant="caption" tone="muted" aria-live="polite">
-      {t(`review.effects.${oneLength ? substitute : decision}`, {
-        day: nameDay(until),
-        title: instead?.action.title,
-        minutes: instead?.minutes,
-      })}
-    </Copy>
-  );
-}
+import Effect from './Effect';
+import {nameDecision} from './wording';
 
 function Decision({action}) {
   const {t} = useTranslation();
   const decision = useSelector((state) => selectDecision(state, action.id));
-  const {attempt, failure} = useAttempt({overlap: true});
+  const [touched, setTouched] = useState(false);
+  const {attempt, busy, failure} = useAttempt({overlap: true});
   return (
     <>
       <ChoiceGroup
@@ -49,9 +27,14 @@ function Decision({action}) {
           'aria-label': nameDecision(t, action.id, value),
         }))}
         value={decision}
-        onChange={(chosen) => attempt(decide({[action.id]: chosen}))}
+        onChange={(chosen) => {
+          setTouched(true);
+          attempt(decide({[action.id]: chosen}));
+        }}
       />
-      {decision && <Effect action={action} decision={decision} />}
+      {decision && (
+        <Effect action={action} decision={decision} spoken={touched && !busy} />
+      )}
       <FailureNote failure={failure} />
     </>
   );

@@ -3,10 +3,12 @@ import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import Copy from '../../../components/Common/Copy';
 import IconButton from '../../../components/Common/IconButton';
+import Live from '../../../components/Common/Live';
 import {addDays, formatDay} from '../../../rules/calendar';
 
 export default function WeekChoice({weekStart, weeksAgo, onChange}) {
   const {t} = useTranslation();
+  const title = t('review.weeksAgo', {count: weeksAgo});
   return (
     <View style={layout.row}>
       <IconButton
@@ -14,9 +16,9 @@ export default function WeekChoice({weekStart, weeksAgo, onChange}) {
         label={t('review.earlier')}
         onPress={() => onChange(weeksAgo + 1)}
       />
-      <View aria-live="polite" style={layout.fill}>
+      <Live text={title} style={layout.fill}>
         <Copy centred variant="heading" level={2}>
-          {t('review.weeksAgo', {count: weeksAgo})}
+          {title}
         </Copy>
         <Copy centred variant="caption" tone="muted">
           {t('review.range', {
@@ -24,7 +26,7 @@ export default function WeekChoice({weekStart, weeksAgo, onChange}) {
             last: formatDay(addDays(weekStart, 6), 'ccc d LLL y'),
           })}
         </Copy>
-      </View>
+      </Live>
       <IconButton
         icon="chevron-right"
         label={t('review.later')}
