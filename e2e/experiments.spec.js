@@ -30,6 +30,15 @@ async function restOn(app, concern) {
   await app.press('Skip');
 }
 
+async function swipeLeft(element) {
+  const {mouse} = element.page();
+  const {y, height} = await element.boundingBox();
+  await mouse.move(280, y + height / 2);
+  await mouse.down();
+  await mouse.move(80, y + height / 2, {steps: 10});
+  await mouse.up();
+}
+
 test('skipping the reflection starts the player', async ({app, page}) => {
   await app.begin();
   await reachConcern(app);
@@ -87,11 +96,7 @@ test('swiping deletes one experiment, down to its bytes, and keeps its break', a
   await expect(entries(app)).toHaveCount(2);
   expect(await onDisk('zebra')).toBe(true);
 
-  const {y, height} = await entries(app).last().boundingBox();
-  await page.mouse.move(280, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(80, y + height / 2, {steps: 10});
-  await page.mouse.up();
+  await swipeLeft(entries(app).last());
   await app.press('Delete');
 
   await expect(entries(app)).toHaveText([/The otter worry/]);
@@ -99,6 +104,18 @@ test('swiping deletes one experiment, down to its bytes, and keeps its break', a
   expect(
     await storedRows(page, 'SELECT experimentId FROM sessions ORDER BY rowid'),
   ).toEqual([{experimentId: null}, {experimentId: expect.any(String)}]);
+});
+
+test('a swipe that begins on Continue does not press it', async ({app}) => {
+  const resume = app.button('Continue: Someone may need me');
+  await app.begin();
+  await reachConcern(app);
+  await app.press('Back');
+  await app.press('Back');
+  await swipeLeft(resume);
+  await app.press('Cancel');
+  await resume.click();
+  await expect(field(app, 'Barrier')).toHaveValue('Someone may need me');
 });
 
 tour('an experiment', async (app, check) => {
@@ -115,7 +132,8 @@ tour('an experiment', async (app, check) => {
   await next(app, 3);
   await field(app, 'Prediction').fill('Two urgent messages. '.repeat(10));
   await app.press('Next');
-  await app.text('Shorten it first').waitFor();
+  await expect(app.text('Shorten it first')).toBeInViewport();
+  await expect(field(app, 'Prediction')).toBeInViewport();
   await check('experiment-prediction');
   await field(app, 'Prediction').fill('Two urgent messages');
   await next(app, 4);

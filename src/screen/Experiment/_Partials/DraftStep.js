@@ -33,7 +33,7 @@ export default function DraftStep({
   const start = () => attempt(runExperiment(offer));
   const forward =
     step === 'break'
-      ? {icon: 'play', label: t('common.start'), onPress: start}
+      ? {label: t('common.start'), onPress: start}
       : {label: t('experiments.next'), onPress: goOn};
 
   return (

@@ -42,18 +42,18 @@ export default function Step({
   useEffect(() => {
     moveFocusTo(question.current);
   }, []);
+  useEffect(() => {
+    if (failure) {
+      scroller.current.scrollToEnd({animated: false});
+    }
+  }, [failure, scroller]);
 
   return (
     <Page
       title={t('experiments.title')}
       onBack={onBack ?? leave}
       scrollRef={scroller}
-      footer={
-        <>
-          <FailureNote failure={failure} />
-          <View style={layout.wrap}>{renderButtons(leave)}</View>
-        </>
-      }>
+      footer={<View style={layout.wrap}>{renderButtons(leave)}</View>}>
       <View>
         <Copy variant="caption" tone="muted">
           {t('experiments.step', {number: place + 1, total: STEPS.length})}
@@ -71,6 +71,7 @@ export default function Step({
         </Panel>
       )}
       {children}
+      <FailureNote failure={failure} />
       {asking && leaving.failure && (
         <UnsavedQuestion
           failure={leaving.failure}

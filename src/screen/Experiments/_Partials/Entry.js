@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -21,6 +22,8 @@ export default function Entry({experiment, onDelete}) {
   const {t} = useTranslation();
   const zone = useSelector(selectZone);
   const {attempt, failure} = useAttempt();
+  // A button moves with the pointer, so a swipe that began on it would end as a press.
+  const [sliding, setSliding] = useState(false);
   const {id, state} = experiment;
   const title = experiment.barrier.trim() || t('experiments.untitled');
   const name = experiment.concern.trim() || title;
@@ -28,7 +31,7 @@ export default function Entry({experiment, onDelete}) {
   const askToDelete = () => onDelete({id, name});
 
   return (
-    <Swipe onSwipe={askToDelete}>
+    <Swipe onSwipe={askToDelete} onSliding={setSliding}>
       <Panel testID="experiment">
         <View style={layout.row}>
           <RowLabel
@@ -50,6 +53,7 @@ export default function Entry({experiment, onDelete}) {
         {isUnfinished(experiment) && (
           <PushButton
             kind="outline"
+            disabled={sliding}
             label={t(`experiments.resume.${state}`)}
             aria-label={named(`experiments.resume.${state}`)}
             onPress={() => attempt(resumeExperiment(id))}

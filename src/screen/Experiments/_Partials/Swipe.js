@@ -19,13 +19,15 @@ function Bin() {
 const renderBin = () => <Bin />;
 
 /** Calls `onSwipe` when its child is swiped to the left, and slides it back. */
-export default function Swipe({onSwipe, children}) {
+export default function Swipe({onSwipe, onSliding, children}) {
   const row = useRef(null);
   return (
     <Swipeable
       ref={row}
       containerStyle={useStyles().ground}
       renderRightActions={renderBin}
+      onSwipeableOpenStartDrag={() => onSliding(true)}
+      onSwipeableClose={() => onSliding(false)}
       onSwipeableWillOpen={() => {
         row.current.close();
         onSwipe();
