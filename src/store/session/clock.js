@@ -1,20 +1,20 @@
 import {explain} from '../../rules/failure';
-import {catchUp, elapsedMs, endsAtMs} from '../../rules/sessionClock';
+import {catchUp, elapsedMs} from '../../rules/sessionClock';
 import {selectForeground} from '../app/slice';
-import {breakRanOut, changed} from '../events';
-import {fallQuiet, givePulses, guide} from './guide';
+import {changed} from '../events';
+import {fallQuiet, guide} from './guide';
 import {selectCue, selectElapsedSec, selectSession} from './selectors';
 import {clockFailed, ticked} from './slice';
 import {catchUpBreak} from './thunks';
 
 const RETRY_MS = 2000;
-// An end noticed later than this passed while the app was suspended, and gets no signal.
-const FRESH_END_MS = 5000;
 
 /** The one timer behind every break. No cue depends on a render. */
 export function runClock(listen) {
   let timer;
   let lastGuided = null;
+  // A reminder can wake a killed app with no screen. It must not start speaking.
+  let opened = false;
 
   function wakeIn(delayMs, store) {
     clearTimeout(timer);
@@ -25,6 +25,8 @@ export function runClock(listen) {
     const {dispatch, getState} = store;
     const session = selectSession(getState());
     const nowMs = Date.now();
+    const inView = selectForeground(getState());
+    opened ||= inView;
     clearTimeout(timer);
 
     if (session?.status !== 'running') {
@@ -41,29 +43,15 @@ export function runClock(listen) {
       const playedMs = elapsedMs(session, nowMs);
       const playedSec = Math.floor(playedMs / 1000);
       dispatch(ticked(playedSec));
-      lastGuided = dispatch(guide(lastGuided));
+      lastGuided = opened ? dispatch(guide(lastGuided)) : null;
       // Out of sight there is no countdown to draw, so only cues wake it.
-      const nextSec = selectForeground(getState())
-        ? playedSec + 1
-        : selectCue(getState()).endSec;
+      const nextSec = inView ? playedSec + 1 : selectCue(getState()).endSec;
       wakeIn(nextSec * 1000 - playedMs, store);
     }
   }
 
   listen({
     predicate: changed(selectSession, selectForeground),
-    effect(action, store) {
-      const before = selectSession(store.getOriginalState());
-      const session = selectSession(store.getState());
-      beat(store);
-      if (
-        before?.status === 'running' &&
-        session?.status === 'completed' &&
-        Date.now() - endsAtMs(before) < FRESH_END_MS
-      ) {
-        store.dispatch(givePulses(['end']));
-        store.dispatch(breakRanOut(session));
-      }
-    },
+    effect: (action, store) => beat(store),
   });
 }

@@ -2,7 +2,9 @@ import {impactAsync} from 'expo-haptics';
 import {speak, stop} from 'expo-speech';
 import {AccessibilityInfo, Platform} from 'react-native';
 import {launchOnboarded, pass} from '../../../test/launch';
+import {quit} from '../../../test/launchNotified';
 import {setForeground} from '../app/thunks';
+import {startUp} from '../startUp';
 import {selectPlan, selectSession, selectStep} from './selectors';
 import {
   chooseGuidance,
@@ -75,6 +77,17 @@ describe('voice', () => {
     expect(allSteps().lastIndexOf(currentStep())).toBeGreaterThan(2);
   });
 
+  test('stays quiet when a reminder wakes the app after a kill', async () => {
+    await play({guidance: 'voice'});
+    store = await quit();
+    store.dispatch(setForeground(false));
+    await afterwards(startUp());
+    await pass(60);
+    expect(spoken()).toEqual([]);
+    await afterwards(setForeground(true));
+    expect(spoken()).toEqual([currentStep()]);
+  });
+
   test.each([
     ['reports an error', (text, {onError}) => onError(new Error('no engine'))],
     ['never starts', () => {}],
@@ -106,6 +119,17 @@ test('a step, breathing in, breathing out and the end each feel different', asyn
     'soft',
     'medium',
   ]);
+});
+
+test('an end that passed just before the user came back is not signalled again', async () => {
+  await play({guidance: 'text'});
+  store.dispatch(setForeground(false));
+  await pass(1);
+  jest.setSystemTime(Date.now() + 182_000);
+  await afterwards(setForeground(true));
+  await pass(2);
+  expect(selectSession(store.getState()).status).toBe('completed');
+  expect(impactAsync).not.toHaveBeenCalled();
 });
 
 test('with haptics off nothing pulses', async () => {

@@ -2,6 +2,7 @@ import {keepScreenAwake} from '../../services/screenWake';
 import {selectForeground} from '../app/slice';
 import {changed} from '../events';
 import {runClock} from './clock';
+import {signalTheEnd} from './endSignal';
 import {selectBreakIsRunning} from './selectors';
 import {reducer} from './slice';
 import {recoverSession} from './thunks';
@@ -15,6 +16,7 @@ export default {
   restore: recoverSession,
   listen(listen) {
     runClock(listen);
+    signalTheEnd(listen);
     listen({
       predicate: changed(selectStayAwake),
       effect: (action, {getState}) =>
