@@ -41,6 +41,9 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
+// The navigator reads a deprecated API, which would warn once in every file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 // Each test starts on a new phone, on a Wednesday morning in Berlin.
 beforeEach(async () => {
   jest.clearAllMocks();

@@ -10,9 +10,11 @@ import {loadWishes} from './thunks';
 const groundsMoved = changed(
   selectNotificationsWork,
   selectUnlocked,
-  selectToday,
   selectZone,
 );
+const recordsMoved = wrote('reminders', 'planPauses', 'decisions');
+// A corrected clock can turn the day back, to one whose pause was not loaded.
+const dayTurned = changed(selectToday);
 
 export default {
   reducer,
@@ -22,7 +24,9 @@ export default {
   erase: () => () => changeSchedule(withdrawAll),
   listen(listen) {
     listen({
-      predicate: wrote('reminders', 'planPauses', 'decisions'),
+      predicate: (action, state, before) =>
+        recordsMoved(action) ||
+        (selectReady(state) && dayTurned(action, state, before)),
       async effect(action, {dispatch}) {
         await dispatch(loadWishes());
         await dispatch(replanIfUsed());
