@@ -3,7 +3,7 @@ import {roundParts} from './lists.js';
 import {lengthOf} from './spans.js';
 import {toMinutes} from './stamps.js';
 
-function kindOf(main, naps) {
+export function kindOf(main, naps) {
   if (!main) {
     return naps.length > 0 ? 'napOnly' : 'missing';
   }

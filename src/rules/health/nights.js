@@ -42,7 +42,7 @@ function sleepFigures(main, naps) {
 
 /**
  * @param {import('./samples.js').Samples} samples in any order
- * @param {(main: object|undefined, naps: object[]) => object} [more] further fields for each night, from its periods
+ * @param {(main: object|undefined, naps: object[], date: string) => object} [more] further fields for each night, from its periods
  * @returns {Night[]} oldest first
  */
 export function buildNights(samples, more) {
@@ -64,7 +64,7 @@ export function buildNights(samples, more) {
       hrv: main ? hrvDuring(main) : null,
     };
     return Object.values(figures).some((figure) => figure !== null)
-      ? {date, ...figures, ...more?.(main, naps)}
+      ? {date, ...figures, ...more?.(main, naps, date)}
       : [];
   });
 }

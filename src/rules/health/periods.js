@@ -7,7 +7,10 @@ const NIGHT_MS = 3 * HOUR_MS;
 const SHORT_NIGHT_MS = HOUR_MS;
 
 // Someone who lies awake in the small hours is still having the same night.
-const longestGapMs = (start) => (hourOf(start) < 6 ? 3 : 2) * HOUR_MS;
+function continues({end}, {start}) {
+  const gapMs = start.atMs - end.atMs;
+  return gapMs <= 2 * HOUR_MS || (gapMs <= 3 * HOUR_MS && hourOf(start) < 6);
+}
 
 function measure({samples, end}) {
   const timeline = timelineOf(samples);
@@ -32,7 +35,7 @@ export function periodsOf(sleep) {
   const periods = [];
   let open;
   for (const sample of inOrder) {
-    if (open && sample.fromMs - open.end.atMs <= longestGapMs(sample.start)) {
+    if (open && continues(open, sample)) {
       open.samples.push(sample);
       open.end = later(open.end, sample.end);
     } else {

@@ -1,5 +1,5 @@
 import {DAY_MS} from '../../variables/limits.js';
-import {nightDetail} from './nightDetail.js';
+import {kindOf, nightDetail} from './nightDetail.js';
 import {buildNights} from './nights.js';
 import {barOf, minutesIn} from './parts.js';
 import {dateOf} from './stamps.js';
@@ -49,7 +49,9 @@ export function spanToRead(weekStart, today) {
 
 /** All that the panel shows for a week: its nights so far, the latest of them, and the four weeks up to there. */
 export function healthWeek(samples, weekStart, {today, nowMs}) {
-  const built = buildNights(samples, nightDetail);
+  const built = buildNights(samples, (main, naps, date) =>
+    date < weekStart ? {kind: kindOf(main, naps)} : nightDetail(main, naps),
+  );
   const recorded = new Map(built.map((night) => [night.date, night]));
   const nightOn = (date) => recorded.get(date) ?? {...NO_NIGHT, date};
 

@@ -26,15 +26,27 @@ async function fixedNights(metric, span) {
   );
 }
 
+// A real store answers in a later turn, which lets the tap be drawn first. A message
+// and not a timer, since tests can hold the page's clock still.
+const nextTurn = () =>
+  new Promise((resolve) => {
+    const {port1, port2} = new MessageChannel();
+    port1.onmessage = () => resolve(port1.close());
+    port2.postMessage(null);
+  });
+
 export async function readSamples(metric, span) {
+  await nextTurn();
   const {samples} = standIn();
   if (!samples) {
     return fixedNights(metric, span);
   }
   // One whose time cannot be read here is passed on, for the rule to judge.
-  const isOutside = (sample) =>
-    Date.parse(sample?.end ?? sample?.time) < span.fromMs ||
-    Date.parse(sample?.start ?? sample?.time) > span.toMs;
+  const isOutside = (sample) => {
+    const startMs = Date.parse(sample?.start ?? sample?.time);
+    const endMs = sample?.end ? Date.parse(sample.end) : startMs;
+    return endMs < span.fromMs || startMs > span.toMs;
+  };
   return (samples[metric] ?? []).filter((sample) => !isOutside(sample));
 }
 

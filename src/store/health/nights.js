@@ -6,7 +6,7 @@ import {healthWeek, spanToRead} from '../../rules/health/week';
 import {readSamples} from '../../services/health';
 import {selectToday} from '../app/slice';
 import {checkHealthAccess} from './access';
-import {readBegan, readEnded} from './slice';
+import {readBegan, readEnded, selectHealth} from './slice';
 
 // Samples live only as long as these calls: what the rules make of them is all that is kept.
 const readPermitted = (metrics, span) => async (dispatch) => {
@@ -26,7 +26,12 @@ export const loadHealthWeek = (weekStart) => async (dispatch, getState) => {
       readPermitted(NIGHT_METRICS, spanToRead(weekStart, today)),
     );
     const week = healthWeek(samples, weekStart, {today, nowMs: Date.now()});
-    dispatch(readEnded({reading, week}));
+    // Most returns to Review find nothing new, and need not draw every chart again.
+    if (
+      JSON.stringify(week) !== JSON.stringify(selectHealth(getState()).week)
+    ) {
+      dispatch(readEnded({reading, week}));
+    }
   } catch (error) {
     dispatch(readEnded({reading, failure: explain(error)}));
   }

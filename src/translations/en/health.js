@@ -78,7 +78,7 @@ export default {
     rem: 'REM',
     light: 'Light',
     deep: 'Deep',
-    unspecified: 'No stage',
+    unspecified: 'Asleep, no stage',
     inBed: 'In bed',
     nap: 'Nap',
   },

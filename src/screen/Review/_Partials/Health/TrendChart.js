@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
-import {fonts, useColors} from '../../../../assets/styles';
+import {fonts, LARGE_TEXT, useColors} from '../../../../assets/styles';
 import {chartSize} from '../../../../assets/styles/charts';
 import {textScale} from '../../../../services/textSize';
 import {dateText, isDuration, valueText} from './words';
 
-// Text in a drawing does not follow the system's size by itself.
-const enlarged = (points) => points * Math.min(textScale(), 2);
+// Text in a drawing does not follow the system's size by itself. Past this
+// size the labels of the two axes collide.
+const enlarged = (points) => points * Math.min(textScale(), LARGE_TEXT);
 
 const themeOf = (colors) => ({
   background: colors.surface,
@@ -44,7 +45,7 @@ export default function TrendChart({
         measure: t(`health.measures.${measure}`),
         values: spoken.join('; '),
       })}>
-      <View aria-hidden style={{height: chartSize.trend}}>
+      <View aria-hidden style={{height: enlarged(chartSize.trend)}}>
         {width > 0 && (
           <LineChart
             data={points.map(({date, value}) => ({
@@ -82,7 +83,7 @@ export default function TrendChart({
             legend={false}
             theme={themeOf(colors)}
             width={width}
-            height={chartSize.trend}
+            height={enlarged(chartSize.trend)}
           />
         )}
       </View>
