@@ -1,4 +1,4 @@
-import {DAY_MS, MINUTE_MS} from '../../variables/limits.js';
+import {MINUTE_MS} from '../../variables/limits.js';
 
 /**
  * @typedef {object} Stamp
