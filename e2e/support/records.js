@@ -13,13 +13,18 @@ export async function exportFile(app) {
   };
 }
 
-/** Presses Import in Settings, and picks a file with this content. */
-export async function pickForImport(app, content) {
+/** Presses Import in Settings. Resolves to the file chooser. */
+export async function openPicker(app) {
   await app.openTab('Settings');
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.press('Import from a file'),
   ]);
+  return chooser;
+}
+
+export async function pickForImport(app, content) {
+  const chooser = await openPicker(app);
   await chooser.setFiles({
     name: 'records.json',
     mimeType: 'application/json',
