@@ -1,6 +1,7 @@
 import {tour} from './support/access.js';
 import {expect, test} from './support/index.js';
 import {signIn} from './support/signIn.js';
+import {linesOf, recordTraffic} from './support/traffic.js';
 
 async function openAskAi(app) {
   await app.begin();
@@ -20,20 +21,13 @@ test('nothing is sent before Send, the body is the preview, and offline is said'
   context,
   baseURL,
 }) => {
-  const requests = [];
-  context.on('request', (request) => requests.push(request));
-  const isAppFile = (request) =>
-    request.method() === 'GET' &&
-    /^\/(|worker|icon\.svg|static\/[\w.-]+)$/.test(pathOf(request));
-  const pathOf = (request) => request.url().replace(baseURL, '');
-  const sent = () => requests.filter((request) => !isAppFile(request));
-
+  const {sent} = recordTraffic(app.page, baseURL);
   const {question, preview, result} = await openAskAi(app);
   await question.fill('Sore wirsts <b>again</b>');
   await signIn(app);
   await preview.waitFor();
   await app.skipSeconds(120);
-  expect(sent().map(pathOf)).toEqual(['/auth/signin']);
+  expect(linesOf(sent())).toEqual(['POST /auth/signin']);
 
   await context.setOffline(true);
   await expect(app.text("You're offline.")).toBeVisible();
@@ -48,14 +42,12 @@ test('nothing is sent before Send, the body is the preview, and offline is said'
   await expect(result).toContainText(/Matched by keywords.*“wirsts”/);
   await expect(result).toContainText('19 AI requests left today.');
   expect(shown).toBe('Sore wirsts <b>again</b>');
-  expect(sent()[1].postData()).toBe(
-    JSON.stringify({question: shown, candidates}),
-  );
+  expect(sent()[1].body).toBe(JSON.stringify({question: shown, candidates}));
 
   await app.press('Start');
   await expect(app.timer).toBeVisible();
   await expect(app.control('heading', candidates[0])).toBeVisible();
-  expect(sent().map(pathOf)).toEqual(['/auth/signin', '/ai/suggest']);
+  expect(linesOf(sent())).toEqual(['POST /auth/signin', 'POST /ai/suggest']);
 });
 
 tour('Ask AI', async (app, check) => {

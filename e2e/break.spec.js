@@ -45,7 +45,7 @@ test('check 3: a break paused, resumed and ended at 40 s is stored so', async ({
 
   await app.choose('No time');
   await expect(app.control('radio', 'Unclear')).toBeChecked();
-  await app.control('textbox', 'Note').fill('Called away 👋');
+  await app.type('Note', 'Called away 👋');
   await app.press('Save');
   await app.button('Suggest').waitFor();
   await page.reload();

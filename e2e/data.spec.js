@@ -19,7 +19,7 @@ test('an export holds every record, and brings them back after "Delete all data"
   await app.choose('Unfinished tasks');
   await app.press('Skip reflection, just rest');
   await app.press('End early');
-  await app.control('textbox', 'Note').fill(AWKWARD_TEXT);
+  await app.type('Note', AWKWARD_TEXT);
   await app.press('Save');
 
   const {name, text} = await exportFile(app);

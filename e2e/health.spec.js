@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {MESSY_WEEK} from '../test/healthSamples.js';
-import {allowHealth, nightRow} from './support/health.js';
+import {allowHealth, HEALTH_MARKS, nightRow} from './support/health.js';
 import {expect, test} from './support/index.js';
 import {storedFiles} from './support/storage.js';
 
@@ -81,9 +81,7 @@ test('no health value reaches the database, storage, export, log or network', as
     ),
   };
   for (const [place, content] of Object.entries(places)) {
-    expect(content, place).not.toMatch(
-      /Wristband|Bedside|rmssd|sdnn|asleepMin|heartRate|53\.2719|66\.1357|\b41\.7\b|\b88\.4\b/i,
-    );
+    expect(content, place).not.toMatch(HEALTH_MARKS);
   }
   const isOwnFile = (request) =>
     request.method() === 'GET' &&

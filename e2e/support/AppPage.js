@@ -28,20 +28,28 @@ export class AppPage {
     return this.page.getByText(words).filter({visible: true});
   }
 
+  activate(control) {
+    return control.click();
+  }
+
+  type(name, text) {
+    return this.control('textbox', name).fill(text);
+  }
+
   press(name) {
-    return this.button(name).click();
+    return this.activate(this.button(name));
   }
 
   choose(name) {
-    return this.control('radio', name).click();
+    return this.activate(this.control('radio', name));
   }
 
   toggle(name) {
-    return this.control('switch', name).click();
+    return this.activate(this.control('switch', name));
   }
 
   openTab(name) {
-    return this.control('tab', name).click();
+    return this.activate(this.control('tab', name));
   }
 
   /** Loads the app with a clock that starts at `time` and runs on. With `time: null` it is the real one. */

@@ -5,8 +5,8 @@ import {randomUUID} from 'node:crypto';
 export async function signIn(app) {
   const email = `${randomUUID()}@example.com`;
   const code = execFileSync(process.execPath, ['server/accessCode.js', email]);
-  await app.control('textbox', 'Email').fill(email);
-  await app.control('textbox', 'Access code').fill(String(code).trim());
+  await app.type('Email', email);
+  await app.type('Access code', String(code).trim());
   await app.press('Sign in');
   await app.button('Sign out').waitFor();
   return email;

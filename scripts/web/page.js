@@ -25,6 +25,7 @@ html, body, #root { height: 100%; margin: 0; overflow: hidden; }
 body { background: light-dark(${light.background}, ${dark.background}); }
 #root { display: flex; }
 :focus-visible { outline-offset: -2px; }
+input:focus-within { outline-style: auto; }
 [tabindex="-1"]:focus-visible { outline: none; }
 </style>
 <div id="root"></div>

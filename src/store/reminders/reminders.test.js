@@ -187,3 +187,13 @@ if (Platform.OS === 'ios') {
     expect(selectFlowScreen(store.getState())).toBe(SCREENS.windDown);
   });
 }
+
+test('a pause holds when a wrong date is set back to its day', async () => {
+  await perform(await launchReminded(), pausePlan('time'));
+  const store = await relaunch(3 * DAY);
+  await setVisible(store, false);
+  jest.setSystemTime(Date.now() - 3 * DAY * 1000);
+  await setVisible(store, true);
+  await centre.run(DAY + HOUR);
+  expect(arrivals()).toEqual(['01-14T09:10']);
+});
