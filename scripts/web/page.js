@@ -6,14 +6,14 @@ import {ROOT} from './folders.js';
 const each = (items, line) => items.map(line).join('\n');
 const preload = (file) => `<link rel="modulepreload" href="/${file}">`;
 
-const renderPage = ({entries, atLaunch, later, fonts}) => `<!doctype html>
+const renderPage = ({atLaunch, later, fonts}) => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
 <meta name="color-scheme" content="light dark">
 <title>Workday Break</title>
 <link rel="icon" href="/icon.svg">
-${each(entries, (file) => `<script type="module" src="/${file}"></script>`)}
+<script type="module" src="/${atLaunch[0]}"></script>
 ${each(atLaunch, preload)}
 ${each(fonts, ([, file]) => `<link rel="preload" as="font" crossorigin href="/${file}">`)}
 <template id="later">
@@ -32,29 +32,24 @@ input:focus-within { outline-style: auto; }
 </html>
 `;
 
-function sortScripts(bundle, entryNames) {
+function sortScripts(bundle) {
   const chunks = Object.values(bundle).filter(({type}) => type === 'chunk');
-  const entries = entryNames.map(
-    (name) =>
-      chunks.find((chunk) => chunk.isEntry && chunk.name === name).fileName,
-  );
-  const atLaunch = new Set(entries);
+  const atLaunch = new Set([chunks.find(({isEntry}) => isEntry).fileName]);
   for (const file of atLaunch) {
     bundle[file].imports.forEach((needed) => atLaunch.add(needed));
   }
   const later = chunks
     .map(({fileName}) => fileName)
     .filter((file) => !atLaunch.has(file));
-  return {entries, atLaunch: [...atLaunch], later};
+  return {atLaunch: [...atLaunch], later};
 }
 
 /**
  * A plugin that writes index.html, with its icon and fonts.
  *
- * @param {string[]} entryNames in the order that the page runs them
  * @param {Object<string, Buffer>} fontSources by family
  */
-export const page = (entryNames, fontSources) => ({
+export const page = (fontSources) => ({
   name: 'page',
   generateBundle(options, bundle) {
     const fonts = Object.entries(fontSources).map(([family, source]) => [
@@ -64,7 +59,7 @@ export const page = (entryNames, fontSources) => ({
       ),
     ]);
     const files = {
-      'index.html': renderPage({...sortScripts(bundle, entryNames), fonts}),
+      'index.html': renderPage({...sortScripts(bundle), fonts}),
       'icon.svg': readFileSync(join(ROOT, 'src/assets/images/icon.svg')),
     };
     for (const [fileName, source] of Object.entries(files)) {

@@ -33,6 +33,10 @@ const UNREACHED = [
     'HeaderContainer',
   ),
   emptied(/elements.lib.module.Header.Header\.js$/, 'Header'),
+  emptied(/views.BottomTabBar\.js$/, 'BottomTabBar', 'getTabBarHeight'),
+  // Nothing animates a list, and ids come from react-native-uuid.
+  emptied(/components.Animated(Flat|Section)List\.js$/, 'default'),
+  emptied(/expo-modules-core.src.uuid.index/, 'default'),
   // Types only.
   emptied(/expo-modules-core.src.ts-declarations/),
 ];
@@ -67,5 +71,25 @@ const partByPart = {
   },
 };
 
-/** Plugins that keep unused library code out of the launch. */
-export const TRIM = [...UNREACHED, partByPart];
+// This one require of the whole package has the same effect.
+const videoWithoutIndex = {
+  name: 'video-without-index',
+  resolveId: {
+    filter: {id: /^react-native(-web)?$/},
+    handler: (id, importer) => (/Video\.web/.test(importer) ? '\0view' : null),
+  },
+  load: {
+    filter: {id: /^\0view$/},
+    handler: () =>
+      "export {default as unstable_createElement} from 'react-native-web/dist/exports/createElement';",
+  },
+};
+
+// react-native-web spreads plain objects through this slow helper in every render.
+const quickSpread = replacing(
+  /helpers.esm.objectSpread2\.js$/,
+  'export default Object.assign;',
+);
+
+/** Plugins that cut the cost of libraries in the browser. */
+export const TRIM = [...UNREACHED, partByPart, videoWithoutIndex, quickSpread];
