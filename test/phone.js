@@ -41,6 +41,10 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
+// Metro takes this from source, where its worklets are still to be compiled.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 // The navigator reads a deprecated API, which would warn once in every file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 

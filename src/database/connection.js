@@ -16,7 +16,10 @@ async function open() {
   try {
     await claimDatabaseFolder();
     db = await openDatabaseAsync('workday-break.db');
-    await db.execAsync('PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON;');
+    // An emptied journal keeps no deleted text, as a write-ahead log would.
+    await db.execAsync(
+      'PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON; PRAGMA journal_mode = TRUNCATE;',
+    );
     await migrate(db);
     return db;
   } catch (error) {

@@ -4,31 +4,32 @@ import {explain} from '../rules/failure';
 
 /**
  * `attempt(thunk)` dispatches it and resolves to whether it succeeded, keeping
- * any `failure` for a FailureNote. Calls made while one is `busy` are ignored,
+ * any `failure` for a FailureNote. Calls made while one runs are ignored,
  * unless `overlap` says that the thunks take turns by themselves.
  */
 export default function useAttempt({overlap = false} = {}) {
   const dispatch = useDispatch();
   const running = useRef(false);
-  const [state, setState] = useState({busy: false, failure: null});
+  const [failure, setFailure] = useState(null);
   const attempt = useCallback(
     async (thunk) => {
       if (running.current && !overlap) {
         return false;
       }
       running.current = true;
-      setState({busy: true, failure: null});
-      let failure = null;
+      setFailure(null);
       try {
         await dispatch(thunk);
+        setFailure(null);
+        return true;
       } catch (error) {
-        failure = explain(error);
+        setFailure(explain(error));
+        return false;
+      } finally {
+        running.current = false;
       }
-      running.current = false;
-      setState({busy: false, failure});
-      return !failure;
     },
     [dispatch, overlap],
   );
-  return {attempt, ...state};
+  return {attempt, failure};
 }

@@ -1,16 +1,16 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
-import {useSelector} from 'react-redux';
-import {selectForeground, selectToday} from '../store/app/slice';
+import {useFocusEffect} from '@react-navigation/native';
+import {addListener} from '@reduxjs/toolkit';
+import {useCallback} from 'react';
+import {useDispatch} from 'react-redux';
+import {appReturned} from '../store/events';
 
-/** Calls `refresh` whenever the screen comes into view, and when the day turns under it. */
-export default function useOnShow(refresh) {
-  const focused = useIsFocused();
-  const shown = useSelector((state) => focused && selectForeground(state));
-  const today = useSelector(selectToday);
-  useEffect(() => {
-    if (shown) {
+/** Calls `refresh` as the screen comes on show and, while it stays, on each action that `predicate` picks. */
+export default function useOnShow(refresh, predicate = appReturned.match) {
+  const dispatch = useDispatch();
+  useFocusEffect(
+    useCallback(() => {
       refresh();
-    }
-  }, [shown, today, refresh]);
+      return dispatch(addListener({predicate, effect: () => refresh()}));
+    }, [dispatch, refresh, predicate]),
+  );
 }

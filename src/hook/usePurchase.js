@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectUnlocked} from '../store/billing/slice';
 import {buyUnlock, restoreUnlock} from '../store/billing/thunks';
-import useAttempt from './useAttempt';
+import useBusyAttempt from './useBusyAttempt';
 
 /** Buying and restoring, one at a time, with the last `outcome` or `failure` for a PurchaseNote. */
 export default function usePurchase() {
-  const {attempt, busy, failure} = useAttempt();
+  const {attempt, busy, failure} = useBusyAttempt();
   const unlocked = useSelector(selectUnlocked);
   const [last, setLast] = useState({});
   const asking = (request) => () =>

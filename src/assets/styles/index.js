@@ -19,9 +19,9 @@ export function themedStyles(describe) {
 }
 
 export const layout = StyleSheet.create({
-  fill: {flex: 1},
+  fill: {flex: 1, minWidth: 0},
   grow: {flexGrow: 1},
-  shrink: {flexShrink: 1},
+  shrink: {flexShrink: 1, minWidth: 0},
   centre: {alignItems: 'center', justifyContent: 'center'},
   stack: {gap: gap.small},
   row: {flexDirection: 'row', alignItems: 'center', gap: gap.small},

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import useAttempt from '../../hook/useAttempt';
+import useBusyAttempt from '../../hook/useBusyAttempt';
 import Copy from '../Common/Copy';
 import FailureNote from '../Common/FailureNote';
 import PushButton from '../Common/PushButton';
@@ -12,7 +12,7 @@ const signIn = (typed) => async (dispatch) =>
 
 export default function SignInForm() {
   const {t} = useTranslation();
-  const {attempt, busy, failure} = useAttempt();
+  const {attempt, busy, failure} = useBusyAttempt();
   const [email, setEmail] = useState('');
   const [accessCode, setAccessCode] = useState('');
   const codeField = useRef(null);

@@ -3,7 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {selectFlowScreen} from '../../store/app/flow';
 import {screenReached} from '../../store/app/slice';
 import {SCREENS, TABS} from '../../variables/routes';
-import {Feedback, Player} from './screens';
+import useLoadAhead from './useLoadAhead';
 
 export const stackWith = (tabs, name) =>
   name ? {index: 1, routes: [tabs, {name}]} : {index: 0, routes: [tabs]};
@@ -13,20 +13,19 @@ export default function StoreDirections({navigator}) {
   const dispatch = useDispatch();
   const flowScreen = useSelector(selectFlowScreen);
   const destination = useSelector((state) => state.app.destination);
-  const cardOpen = useSelector((state) => state.suggestion.open);
   const shown = useRef(flowScreen);
+  useLoadAhead(flowScreen);
 
   useLayoutEffect(() => {
     if (shown.current === flowScreen) {
       return;
     }
     shown.current = flowScreen;
-    if (flowScreen) {
-      navigator.resetRoot(
-        stackWith(navigator.getRootState().routes[0], flowScreen),
-      );
-    } else {
-      navigator.navigate(SCREENS.tabs, {screen: TABS.now}, {pop: true});
+    navigator.resetRoot(
+      stackWith(navigator.getRootState().routes[0], flowScreen),
+    );
+    if (!flowScreen && navigator.getCurrentRoute().name !== TABS.now) {
+      navigator.navigate(SCREENS.tabs, {screen: TABS.now});
     }
   }, [navigator, flowScreen]);
 
@@ -36,15 +35,6 @@ export default function StoreDirections({navigator}) {
       navigator.navigate(destination.name, destination.params, {pop: true});
     }
   }, [dispatch, navigator, destination, flowScreen]);
-
-  // The next screen's code loads while the user reads this one.
-  useEffect(() => {
-    if (flowScreen === SCREENS.player) {
-      Feedback.preload();
-    } else if (cardOpen || flowScreen === SCREENS.windDown) {
-      Player.preload();
-    }
-  }, [flowScreen, cardOpen]);
 
   return null;
 }

@@ -1,6 +1,6 @@
 import deferred from '../Common/deferred';
 
-// Every screen but the two that a launch can open on loads when it is needed.
+// Every screen but the two that a launch can open on loads after it.
 
 export const Player = deferred(() => import('../../screen/Player'));
 export const Feedback = deferred(() => import('../../screen/Feedback'));

@@ -5,6 +5,7 @@ import {useDispatch} from 'react-redux';
 import {layout} from '../../assets/styles';
 import Page from '../../components/Common/Page';
 import PushButton from '../../components/Common/PushButton';
+import {WindDown} from '../../components/Navigation/screens';
 import {openWindDown} from '../../store/windDown/thunks';
 import Inputs from './_Partials/Inputs';
 import PlanPause from './_Partials/PlanPause';
@@ -23,6 +24,7 @@ export default function Now() {
           kind="outline"
           icon="weather-sunset-down"
           label={t('now.windDown')}
+          onPressIn={WindDown.preload}
           onPress={() => dispatch(openWindDown())}
         />
         <PlanPause />

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import BelowTheFold from '../../components/Common/BelowTheFold';
 import Copy from '../../components/Common/Copy';
 import Page from '../../components/Common/Page';
 import AccountSection from './_Partials/AccountSection';
@@ -15,14 +16,16 @@ export default function Settings() {
     <Page title={t('common.tabs.Settings')}>
       <RemindersSection />
       <GuidanceSection />
-      <WatchSection />
-      <HealthSection />
-      <AccountSection />
-      <UnlockSection />
-      <DataSection />
-      <Copy variant="caption" tone="muted">
-        {t('settings.about')}
-      </Copy>
+      <BelowTheFold>
+        <WatchSection />
+        <HealthSection />
+        <AccountSection />
+        <UnlockSection />
+        <DataSection />
+        <Copy variant="caption" tone="muted">
+          {t('settings.about')}
+        </Copy>
+      </BelowTheFold>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import useAttempt from '../../../hook/useAttempt';
+import useBusyAttempt from '../../../hook/useBusyAttempt';
 import FailureNote from '../FailureNote';
 import PushButton from '../PushButton';
 import Sheet from '../Sheet';
@@ -13,7 +13,7 @@ export default function DeleteQuestion({
   onClose,
 }) {
   const {t} = useTranslation();
-  const {attempt, busy, failure} = useAttempt();
+  const {attempt, busy, failure} = useBusyAttempt();
   return (
     <Sheet title={title} text={text} onClose={onClose}>
       <FailureNote failure={failure} />

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
-import useAttempt from '../../../hook/useAttempt';
+import useBusyAttempt from '../../../hook/useBusyAttempt';
 import {allowHealth} from '../../../store/health/access';
 import Copy from '../Copy';
 import FailureNote from '../FailureNote';
@@ -18,7 +18,7 @@ const POINTS = {
 /** Says what will be read and why, before the system's own prompt. */
 export default function HealthQuestion({onClose}) {
   const {t} = useTranslation();
-  const {attempt, busy, failure} = useAttempt();
+  const {attempt, busy, failure} = useBusyAttempt();
   const allow = async () => (await attempt(allowHealth())) && onClose();
   return (
     <Sheet title={t('health.question.title')} onClose={onClose}>

@@ -53,6 +53,7 @@ export default function PushButton({
       aria-label={label}
       radius={size.corner}
       onPress={() => onPress()}
+      delayPressIn={0}
       disabled={disabled}
       loading={busy}
       loadingProps={{color: theme.colors[tone], 'aria-hidden': true}}

@@ -24,6 +24,7 @@ export default function Tappable({
   return (
     <Pressable
       {...{role, onPress, onKeyDown, disabled}}
+      delayPressIn={0}
       style={({pressed}) => [
         styles.target,
         style,

@@ -8,12 +8,11 @@ import FailureNote from '../../../components/Common/FailureNote';
 import Page from '../../../components/Common/Page';
 import Panel from '../../../components/Common/Panel';
 import useAttempt from '../../../hook/useAttempt';
+import useBack from '../../../hook/useBack';
 import {REFLECTIONS, STEPS} from '../../../rules/experiment';
 import {moveFocusTo} from '../../../services/screenReader';
 import {leaveExperiment} from '../../../store/experiments/steps';
 import UnsavedQuestion from './UnsavedQuestion';
-import useEndAboveKeyboard from './useEndAboveKeyboard';
-import useOwnBack from './useOwnBack';
 
 /**
  * The frame of a step, with what was written before it.
@@ -34,11 +33,11 @@ export default function Step({
   const leaving = useAttempt();
   const [asking, setAsking] = useState(false);
   const question = useRef(null);
-  const scroller = useEndAboveKeyboard();
+  const scroller = useRef(null);
   const place = STEPS.indexOf(step);
   const leave = async () =>
     setAsking(!(await leaving.attempt(leaveExperiment())));
-  useOwnBack(onBack ?? leave);
+  useBack(onBack ?? leave);
   useEffect(() => {
     moveFocusTo(question.current);
   }, []);

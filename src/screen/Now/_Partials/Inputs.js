@@ -6,6 +6,7 @@ import {gap} from '../../../assets/styles';
 import ChoiceGroup from '../../../components/Common/ChoiceGroup';
 import Panel from '../../../components/Common/Panel';
 import ToggleRow from '../../../components/Common/ToggleRow';
+import {Unlock} from '../../../components/Navigation/screens';
 import {minutesAllowed} from '../../../rules/tier';
 import {changeSettings} from '../../../store/settings/thunks';
 import {selectWish} from '../../../store/suggestion/selectors';
@@ -30,6 +31,7 @@ export default function Inputs() {
       icon: 'lock-outline',
       compact: true,
       accessibilityHint: t('now.locked'),
+      onPressIn: Unlock.preload,
     }),
   });
   const chooseMinutes = (minutes) =>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ChoiceGroup from '../../../components/Common/ChoiceGroup';
 import FailureNote from '../../../components/Common/FailureNote';
-import useAttempt from '../../../hook/useAttempt';
+import useBusyAttempt from '../../../hook/useBusyAttempt';
 import {selectDecision} from '../../../store/review/selectors';
 import {decide} from '../../../store/suggestion/decisions';
 import {DECISIONS} from '../../../variables/enums';
@@ -14,7 +14,7 @@ function Decision({action}) {
   const {t} = useTranslation();
   const decision = useSelector((state) => selectDecision(state, action.id));
   const [touched, setTouched] = useState(false);
-  const {attempt, busy, failure} = useAttempt({overlap: true});
+  const {attempt, busy, failure} = useBusyAttempt({overlap: true});
   return (
     <>
       <ChoiceGroup

@@ -1,4 +1,5 @@
 import {useSelector} from 'react-redux';
+import BelowTheFold from '../../../components/Common/BelowTheFold';
 import FailureNote from '../../../components/Common/FailureNote';
 import useRecords from '../../../hook/useRecords';
 import {selectWeek} from '../../../store/review/selectors';
@@ -17,7 +18,9 @@ export default function Week({weekStart}) {
         <>
           <Totals week={week} />
           <Renewal />
-          <Actions />
+          <BelowTheFold>
+            <Actions />
+          </BelowTheFold>
         </>
       )}
     </>

@@ -3,14 +3,14 @@ import Copy from '../../../components/Common/Copy';
 import FailureNote from '../../../components/Common/FailureNote';
 import Panel from '../../../components/Common/Panel';
 import PushButton from '../../../components/Common/PushButton';
-import useAttempt from '../../../hook/useAttempt';
+import useBusyAttempt from '../../../hook/useBusyAttempt';
 import {exportRecords} from '../../../store/data/transfer';
 import EraseButton from './EraseButton';
 import ImportButton from './ImportButton';
 
 export default function DataSection() {
   const {t} = useTranslation();
-  const {attempt, busy, failure} = useAttempt();
+  const {attempt, busy, failure} = useBusyAttempt();
   return (
     <Panel title={t('data.title')}>
       <Copy>{t('data.about')}</Copy>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import FailureNote from '../../../components/Common/FailureNote';
 import Note from '../../../components/Common/Note';
 import PushButton from '../../../components/Common/PushButton';
-import useAttempt from '../../../hook/useAttempt';
+import useBusyAttempt from '../../../hook/useBusyAttempt';
 import {importRecords} from '../../../store/data/transfer';
 
 const describe = (t, {changed, leftOut}) =>
@@ -16,7 +16,7 @@ const describe = (t, {changed, leftOut}) =>
 
 export default function ImportButton() {
   const {t} = useTranslation();
-  const {attempt, busy, failure} = useAttempt();
+  const {attempt, busy, failure} = useBusyAttempt();
   const [outcome, setOutcome] = useState(null);
   const importAndTell = async (dispatch) => {
     setOutcome(null);

@@ -6,9 +6,16 @@ import FailureNote from '../../../../components/Common/FailureNote';
 import HealthSettingsNote from '../../../../components/Common/HealthSettingsNote';
 import Panel from '../../../../components/Common/Panel';
 import useOnShow from '../../../../hook/useOnShow';
+import {selectForeground, selectToday} from '../../../../store/app/slice';
+import {appReturned, changed} from '../../../../store/events';
 import {loadHealthWeek} from '../../../../store/health/nights';
 import {selectHealth} from '../../../../store/health/slice';
 import Week from './Week';
+
+const dayTurned = changed(selectToday);
+const mayHaveNewNights = (action, state, before) =>
+  appReturned.match(action) ||
+  (selectForeground(state) && dayTurned(action, state, before));
 
 /** Reads the week on show, and stands in for it until it is there. */
 export default function Reading({weekStart}) {
@@ -22,7 +29,7 @@ export default function Reading({weekStart}) {
     () => dispatch(loadHealthWeek(wanted)),
     [dispatch, wanted],
   );
-  useOnShow(load);
+  useOnShow(load, mayHaveNewNights);
 
   if (failure || week?.weekStart !== weekStart) {
     return (

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../../assets/styles';
+import BelowTheFold from '../../../../components/Common/BelowTheFold';
 import Copy from '../../../../components/Common/Copy';
 import deferred from '../../../../components/Common/deferred';
 import Note from '../../../../components/Common/Note';
@@ -27,8 +28,10 @@ function Week({week}) {
         <LatestNight week={week} />
         <Caption>{t('health.observation')}</Caption>
       </Panel>
-      {!week.weekIsEmpty && <NightList week={week} />}
-      {!week.allEmpty && <Trends trends={week.trends} />}
+      <BelowTheFold>
+        {!week.weekIsEmpty && <NightList week={week} />}
+        {!week.allEmpty && <Trends trends={week.trends} />}
+      </BelowTheFold>
     </View>
   );
 }
