@@ -107,7 +107,10 @@ export function shorterOfKind(actions, action, wish) {
     return null;
   }
   const kin = actions.filter(({kind}) => kind === action.kind);
-  return (
-    filterOffers(kin, {...wish, minutes: action.durationsMin[0] - 1})[0] ?? null
-  );
+  const shorter = {
+    ...wish,
+    minutes: action.durationsMin[0] - 1,
+    context: action.contexts[0],
+  };
+  return rankOffers(kin, shorter, {worseCounts: {}})[0] ?? null;
 }

@@ -101,6 +101,7 @@ test('Shorten names a shorter action of the same kind only for one with a single
   const actions = [
     action('fixed', {durationsMin: [3]}),
     action('other kind', {kind: 'neck', durationsMin: [2]}),
+    action('for another time', {contexts: ['shift']}),
     action('kin'),
   ];
   expect(shorterOfKind(actions, actions[0], wish())).toMatchObject({

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {gap, LARGE_TEXT} from '../../../assets/styles';
-import {textScale} from '../../../services/textSize';
+import {gap, hasLargeText} from '../../../assets/styles';
 import Chip from '../Chip';
 import Copy from '../Copy';
 import TickRow from '../TickRow';
@@ -11,7 +10,7 @@ const styles = StyleSheet.create({
 });
 
 function columnStyle(columns) {
-  const across = textScale() >= LARGE_TEXT ? Math.floor(columns / 2) : columns;
+  const across = hasLargeText() ? Math.floor(columns / 2) : columns;
   // Just too wide for one more in the row; each chip then grows to its share.
   return {flexBasis: `${100 / (across + 1)}%`};
 }

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {gap, LARGE_TEXT} from '../../../assets/styles';
+import {gap, hasLargeText} from '../../../assets/styles';
 import Copy from '../../../components/Common/Copy';
-import {textScale} from '../../../services/textSize';
 import {WIND_DOWN_PHASES} from '../../../variables/enums';
 
 const styles = StyleSheet.create({
@@ -18,7 +17,7 @@ const styles = StyleSheet.create({
 /** Names each quarter of the ring from its corner. With large text there is room for the current one only. */
 export default function PhaseNames({current, roomy, children}) {
   const {t} = useTranslation();
-  const around = textScale() < LARGE_TEXT;
+  const around = !hasLargeText();
   return (
     <View style={[styles.frame, roomy && styles.roomy]}>
       {children}

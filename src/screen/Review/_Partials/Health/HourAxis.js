@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {LARGE_TEXT} from '../../../../assets/styles';
-import {textScale} from '../../../../services/textSize';
+import {hasLargeText} from '../../../../assets/styles';
 import Caption from './Caption';
 import {asPercent, clockText} from './words';
 
@@ -11,12 +10,11 @@ const styles = StyleSheet.create({
 });
 
 export default function HourAxis({marks}) {
-  const shown =
-    textScale() >= LARGE_TEXT
-      ? marks
-          .filter(({at}) => at > 0.2 && at < 0.8)
-          .filter((_, index) => index % 2 === 0)
-      : marks;
+  const shown = hasLargeText()
+    ? marks
+        .filter(({at}) => at > 0.2 && at < 0.8)
+        .filter((_, index) => index % 2 === 0)
+    : marks;
   return (
     <View aria-hidden style={styles.axis}>
       {shown.map((mark) => (
