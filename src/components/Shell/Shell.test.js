@@ -21,6 +21,17 @@ test('a new user takes a break from start to finish', async () => {
   ).toEqual([{status: 'completed', actualSec: 60, feeling: 'better'}]);
 });
 
+test('Start is not ignored while an Undo is being stored', async () => {
+  await renderApp(await launchOnboarded());
+  await tap('Suggest');
+  await tap('Not this week');
+  ['Undo', 'Start'].forEach((name) =>
+    fireEvent.press(screen.getByRole('button', {name})),
+  );
+  await wait();
+  expect(await screen.findByRole('timer')).toBeVisible();
+});
+
 test('a failed save says so, keeps the note and can be retried', async () => {
   await renderApp(await launchOnboarded());
   await tap('Suggest');

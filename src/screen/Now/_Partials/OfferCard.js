@@ -2,12 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
 import {gap, layout} from '../../../assets/styles';
 import Copy from '../../../components/Common/Copy';
 import Disclosure from '../../../components/Common/Disclosure';
+import FailureNote from '../../../components/Common/FailureNote';
 import Panel from '../../../components/Common/Panel';
 import Picture from '../../../components/Common/Picture';
 import PushButton from '../../../components/Common/PushButton';
+import useAttempt from '../../../hook/useAttempt';
 import {moveFocusTo} from '../../../services/screenReader';
 import {setAside} from '../../../store/suggestion/decisions';
 import {showAnother} from '../../../store/suggestion/thunks';
@@ -32,6 +35,9 @@ const styles = StyleSheet.create({
 function OfferCard({offer, asked, attempt}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
+  // Apart from `attempt`, which ignores taps while it stores a decision.
+  const starting = useAttempt();
   const title = useRef(null);
   const {action} = offer;
   useEffect(() => {
@@ -60,14 +66,15 @@ function OfferCard({offer, asked, attempt}) {
           radius={0}
           icon="play"
           label={t('common.start')}
-          onPress={() => attempt(takeOffer(offer))}
+          onPress={() => starting.attempt(takeOffer(offer))}
         />
       </Panel>
+      <FailureNote failure={starting.failure} />
       <View style={[layout.wrap, styles.others]}>
         <PushButton
           kind="quiet"
           label={t('now.another')}
-          onPress={() => attempt(showAnother())}
+          onPress={() => dispatch(showAnother())}
         />
         <PushButton
           kind="quiet"
