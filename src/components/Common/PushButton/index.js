@@ -1,6 +1,7 @@
 import {Button} from '@rneui/base/dist/Button/Button';
 import {useTheme} from '@rneui/themed/dist/config/ThemeProvider';
 import {gap, layout, size, themedStyles} from '../../../assets/styles';
+import usePress from '../../../hook/usePress';
 import Copy from '../Copy';
 import Glyph from '../Glyph';
 
@@ -52,7 +53,7 @@ export default function PushButton({
       theme={theme}
       aria-label={label}
       radius={size.corner}
-      onPress={() => onPress()}
+      onPress={usePress(onPress)}
       delayPressIn={0}
       disabled={disabled}
       loading={busy}

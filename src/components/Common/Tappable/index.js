@@ -1,5 +1,6 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {size} from '../../../assets/styles';
+import usePress from '../../../hook/usePress';
 
 const styles = StyleSheet.create({
   target: {minHeight: size.target, minWidth: size.target},
@@ -23,7 +24,8 @@ export default function Tappable({
   };
   return (
     <Pressable
-      {...{role, onPress, onKeyDown, disabled}}
+      {...{role, onKeyDown, disabled}}
+      onPress={usePress(onPress)}
       delayPressIn={0}
       style={({pressed}) => [
         styles.target,
