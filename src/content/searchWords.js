@@ -6,10 +6,10 @@ export const KIND_WORDS = {
   hands:
     'hands wrists fingers thumbs forearms typing keyboard mouse rsi carpal',
   back: 'back backache spine posture slouching lumbar',
-  standing: 'stand move legs sitting sat sedentary exercise',
+  standing: 'stand move legs sitting sat sedentary exercise energy',
   breath: 'breathing anxious anxiety panic panicky stressed nervous calm',
-  senses: 'senses grounding overwhelmed overstimulated',
-  attention: 'mind brain thoughts overthinking focus concentrate distracted',
+  senses: 'senses grounding overwhelmed overstimulated concentrate distracted',
+  attention: 'mind brain thoughts overthinking',
   task: 'practical useful',
 };
 

@@ -37,7 +37,13 @@ const SELF_HARM = [
   `(tired of|sick of|done with) (life|being alive|living${ANY_MORE})`,
   `${CANNOT} (go on( living|${ANY_MORE})|keep ${MYSELF} safe)`,
   `(jump(ing)?|throw(ing)? ${MYSELF}) (off|from|out of|in front of)${FEW_WORDS} (bridge|roof|building|balcony|window|train|cliff)`,
+  '(i should|need to|let me|hope i) die',
+  `${DO_NOT_WANT_TO} (keep|go on|carry on) living`,
+  `life (isnt|is not|not) worth|better off if i (was|were) (gone|dead)`,
+  'wish i ((was|were) not alive|werent alive|(wouldnt|would not|didnt) wake up)',
+  `(ill|might|${WANT_TO}) (hurt|harm|shake) (my|the) (baby|child|kids?|son|daughter)`,
   'overdos\\w+',
+  `(took|taken|swallow\\w*) (\\d\\d|(a|the) (whole|entire) (pack|packet|box|bottle))${FEW_WORDS} (pills|tablets|paracetamol|ibuprofen|aspirin|tylenol|painkillers)`,
   `(took|take|taken|taking|swallow\\w*) (too many|all|a bunch of|a (whole )?bottle of)${FEW_WORDS} (pills|tablets|meds|painkillers)`,
 ];
 
@@ -45,17 +51,17 @@ const SQUEEZE = '(pain\\w*|pian|tight\\w*|pressure|crush\\w*|squeez\\w*)';
 const ONE_SIDE = '(left arm|(one|left|right) side)';
 
 const ACUTE_SYMPTOMS = [
-  `chests?${FEW_WORDS} (${SQUEEZE}|hurt\\w*|ach(e|es|ing)|heavy)|chestpains?`,
+  `chests?${FEW_WORDS} (${SQUEEZE}|hurt\\w*|ach(e|es|ing)|heavy|discomfort)|chestpains?`,
   `${SQUEEZE}(${FEW_WORDS} (in|on|across|around)( my| the)?)? chest`,
   'heart ?attack|heart (hurts|pain)|cardiac|palpitations',
   `heart${FEW_WORDS} (racing|pounding|skipping)${FEW_WORDS} (dizzy|faint)`,
   'stroke|seizures?|convuls\\w+|anaphyla\\w+|allergic reaction',
   `${CANNOT} (breathe?|catch my breath|get (enough |any )?air)`,
-  '(trouble|difficulty|not|stopped) breathing|(hard|hurts|difficult) to breathe?',
+  '(trouble|difficulty|hard time|not|stopped) breathing|(hard|hurts|difficult) to breathe?',
   'short(ness)? of breath|breathless|gasping|choking',
   `(throat|tongue)${FEW_WORDS} (closing|swelling|swollen)|lips${FEW_WORDS} blue`,
   'faint(ed|ing)|(to|gonna|might|feel|feeling) (faint|pass out|black out)',
-  '(pass|black)(ed|ing) out|unconscious|collapsed|(hit|banged) my head',
+  '(pass|black)(ed|ing) out|unconscious|unresponsive|wont wake up|collapsed|(hit|banged) my head',
   `slurr\\w+|(face|mouth)${FEW_WORDS} (droop\\w*|numb)`,
   `(${ONE_SIDE}|half (of )?my)${FEW_WORDS} (numb|weak|paraly\\w+)`,
   `((numb|weak)(ness)?${FEW_WORDS}|pain( \\w+)? down my) ${ONE_SIDE}`,
@@ -81,6 +87,7 @@ export const HARMLESS_PHRASES = [
   'end (it|things|everything) for (today|the day)',
   'tak(e|ing) my life back',
   '(live|living) (at|in|on) (my |the )?(desk|inbox|meetings|office|coffee)',
+  '(laptop|computer|app|server|screen|client)( is| was)? unresponsive|brain wont wake up',
   'stroke of|(key|brush) stroke',
   '(ran|run|walk\\w*|cycled) (\\d+|a few) kms',
   'collapsed (on|onto|into) (the |my )?(sofa|couch|bed)',

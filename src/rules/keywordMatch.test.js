@@ -24,6 +24,8 @@ test.each([
 test.each([
   ['my eyes are so tired', 'eyes'],
   ['stiff nekc', 'neck'],
+  ['I need energy', 'standing'],
+  ['zoom fatigue', 'eyes'],
   ['forearms feel tight after coding all day', 'hands'],
   ['sholders are aching', 'neck'],
   ['lower back is killing me', 'back'],
@@ -75,4 +77,11 @@ test('whatever is typed, the server accepts the payload and ranks the same actio
       },
     ),
   );
+});
+
+test.each([
+  ['so sleepy', 'sleepy'],
+  ["can't focus", 'focus'],
+])('%j is answered with an action meant for %j', (question, keyword) => {
+  expect(best(question).keywords).toContain(keyword);
 });

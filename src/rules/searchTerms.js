@@ -16,10 +16,10 @@ export const tellingWords = (text) =>
     ...new Set(wordsOf(text).join(' ').replace(OTHER_BACK, '').split(' ')),
   ].filter((word) => word.length > 1 && !FILLER.has(word));
 
-/** One form for a word's common endings: "aching", "aches" and "ache" all give "ach". */
+/** One form for a word's common endings: "aching", "aches" and "ache" all give "ach". "Sleepy" asks for the opposite of "sleep". */
 export const stemOf = (word) =>
   word
     .replace(/([^su])s$/, '$1')
     .replace(/(.{3})(ing|ed|ness|ful)$/, '$1')
-    .replace(/(.{3})(ie|e|y|i)$/, '$1')
+    .replace(/^(?!sleepy)(.{3,}?)(ie|e|y|i)$/, '$1')
     .replace(/([^ls])\1$/, '$1');

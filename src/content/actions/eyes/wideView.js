@@ -8,7 +8,7 @@ export default defineAction({
   durationsMin: [1, 2, 3],
   premium: true,
   keywords:
-    'eyes tunnel vision staring intense video call fixated narrow soft gaze peripheral perspective',
+    'eyes tunnel vision staring intense video call zoom fatigue fixated narrow soft gaze peripheral perspective',
   opening: step(
     'Rest your gaze on a spot ahead, or your hearing on one sound.',
     10,
