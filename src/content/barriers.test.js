@@ -1,4 +1,4 @@
-import {overlongField} from '../rules/experiment.js';
+import {overlongFields} from '../rules/experiment.js';
 import {CONCERNS_BY_BARRIER} from './barriers.js';
 
 test('there are at least eight barriers, and no concern is used twice', () => {
@@ -11,7 +11,9 @@ test.each([...CONCERNS_BY_BARRIER])(
   '"%s" has three concerns within the limits',
   (barrier, concerns) => {
     expect(
-      concerns.filter((concern) => !overlongField({barrier, concern})),
+      concerns.filter(
+        (concern) => overlongFields({barrier, concern}).length === 0,
+      ),
     ).toHaveLength(3);
   },
 );

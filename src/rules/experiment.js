@@ -45,10 +45,18 @@ export const isUnfinished = (experiment) =>
 
 export const isWritten = (text) => Boolean(text?.trim());
 
-export const overlongField = (experiment) =>
-  [...REFLECTIONS, 'observation'].find(
+export const overlongFields = (experiment) =>
+  [...REFLECTIONS, 'observation'].filter(
     (field) => !fitsLimit(experiment[field] ?? '', TEXT_LIMITS[field]),
   );
+
+/** What can be stored of `typed`: a field past its limit stays as it is in `stored`. */
+export const fittingPart = (typed, stored) => ({
+  ...typed,
+  ...Object.fromEntries(
+    overlongFields(typed).map((field) => [field, stored?.[field] ?? '']),
+  ),
+});
 
 /** A draft opens at the last thing written, which may be half a sentence. */
 export const stepToResume = (draft) =>

@@ -1,7 +1,12 @@
 import pLimit from 'p-limit';
 import {write} from '../../database/connection';
-import {saveExperiment} from '../../database/experiments';
-import {isWritten, overlongField, revised} from '../../rules/experiment';
+import {findExperiment, saveExperiment} from '../../database/experiments';
+import {
+  fittingPart,
+  isWritten,
+  overlongFields,
+  revised,
+} from '../../rules/experiment';
 import {Failure} from '../../rules/failure';
 import {TEXT_LIMITS} from '../../variables/limits';
 import {SCREENS, TABS} from '../../variables/routes';
@@ -19,7 +24,7 @@ import {
 const inTurn = pLimit(1);
 
 function withinLimits(experiment) {
-  const field = overlongField(experiment);
+  const [field] = overlongFields(experiment);
   if (field) {
     throw new Failure('experiments', `tooLong.${field}`, {
       values: {limit: TEXT_LIMITS[field]},
@@ -32,7 +37,12 @@ const storeTyped = () => (dispatch, getState) =>
   inTurn(async () => {
     const {current, unsaved} = getState().experiments;
     if (unsaved) {
-      await write((db) => saveExperiment(db, withinLimits(current)));
+      await write(async (db) =>
+        saveExperiment(
+          db,
+          fittingPart(current, await findExperiment(db, current.id)),
+        ),
+      );
       dispatch(experimentStored(current));
       dispatch(recordsChanged(['experiments']));
     }
@@ -42,9 +52,7 @@ const storeTyped = () => (dispatch, getState) =>
 export const editExperiment = (change) => async (dispatch, getState) => {
   const edited = revised(selectExperiment(getState()), change, Date.now());
   dispatch(experimentEdited(edited));
-  if (!overlongField(edited)) {
-    await dispatch(storeTyped());
-  }
+  await dispatch(storeTyped());
 };
 
 /** Throws unless a step's own text is fit to go on with. */
@@ -60,8 +68,9 @@ export const showList = () =>
   screenRequested({name: SCREENS.tabs, params: {screen: TABS.experiments}});
 
 /** Rejects, and stays, while something typed cannot be stored. */
-export const leaveExperiment = () => async (dispatch) => {
+export const leaveExperiment = () => async (dispatch, getState) => {
   await dispatch(storeTyped());
+  withinLimits(selectExperiment(getState()));
   dispatch(showList());
 };
 

@@ -54,6 +54,7 @@ export default {
     hint: 'Optional. What did you notice during the break, or on coming back?',
   },
   outcomes: {changed: 'Changed', noChange: 'No change', unclear: 'Unclear'},
+  longText: 'The longer text that you wrote',
   next: 'Next',
   skip: 'Skip reflection, just rest',
   later: 'Later',

@@ -4,6 +4,7 @@ import ChoiceGroup from '../../../components/Common/ChoiceGroup';
 import TextField from '../../../components/Common/TextField';
 import {CONCERNS_BY_BARRIER} from '../../../content/barriers';
 import {isWritten} from '../../../rules/experiment';
+import {fitsLimit} from '../../../rules/text';
 import {TEXT_LIMITS} from '../../../variables/limits';
 
 const PRESETS = {
@@ -33,7 +34,12 @@ export default function Reflection({field, experiment, onChange}) {
           rows
           hideLabel
           label={t(`experiments.${field}.presets`)}
-          options={choices.map((value) => ({value, label: value}))}
+          options={choices.map((value) => ({
+            value,
+            label: fitsLimit(value, TEXT_LIMITS[field])
+              ? value
+              : t('experiments.longText'),
+          }))}
           value={text}
           onChange={choose}
         />
