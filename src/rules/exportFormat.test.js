@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import sample from '../../test/fixtures/export-v1.json';
 import {readExport, writeExport} from './exportFormat.js';
 import {Failure} from './failure.js';
+import {storable} from './text.js';
 
 const TEXT = JSON.stringify(sample, null, 2);
 const withFields = (fields) => JSON.stringify({...sample, ...fields});
@@ -15,12 +16,19 @@ test('any note comes back exactly', () =>
   fc.assert(
     fc.property(fc.string({unit: 'binary'}), (note) => {
       const records = readExport(TEXT);
-      records.feedback[0].note = note;
+      records.feedback[0].note = storable(note);
       const saved = Buffer.from(writeExport(records, 0)).toString();
       expect(readExport(saved)).toEqual(records);
     }),
     {examples: [['\ufffd\0\ud83d'], ['👩‍👩‍👧'.repeat(280)]]},
   ));
+
+test('half an emoji in a file cannot get into the database', () => {
+  const feedback = [{...sample.feedback[0], note: 'Cut \ud83d'}];
+  expect(readExport(withFields({feedback})).feedback[0].note).toBe(
+    'Cut \ufffd',
+  );
+});
 
 test.each([
   ['a byte order mark', `\ufeff${TEXT}`],

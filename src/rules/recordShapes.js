@@ -15,7 +15,7 @@ import {
 } from '../variables/enums.js';
 import {TEXT_LIMITS} from '../variables/limits.js';
 import {weekStartOf} from './calendar.js';
-import {fitsLimit} from './text.js';
+import {fitsLimit, storable} from './text.js';
 
 const id = z.string().min(1).max(100);
 const day = z.iso.date({abort: true});
@@ -25,7 +25,10 @@ const instant = z.codec(z.iso.datetime({offset: true}), epochMs, {
   encode: (atMs) => new Date(atMs).toISOString(),
 });
 const text = (field) =>
-  z.string().refine((typed) => fitsLimit(typed, TEXT_LIMITS[field]));
+  z
+    .string()
+    .overwrite(storable)
+    .refine((typed) => fitsLimit(typed, TEXT_LIMITS[field]));
 const record = (fields) => z.object({...fields, updatedAt: instant});
 
 /**
@@ -82,6 +85,7 @@ export const RECORD_SHAPES = {
     time: z.iso.time({precision: -1}),
     weekdays: z
       .array(z.int().min(1).max(7))
+      .min(1)
       .refine((days) => new Set(days).size === days.length),
   }),
 };

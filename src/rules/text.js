@@ -5,3 +5,6 @@ export const countCharacters = (text) => countGraphemes(text);
 
 export const fitsLimit = (text, limit) =>
   text.length <= limit || countCharacters(text) <= limit;
+
+/** SQLite would cut text at a NUL, and cannot hold half of an emoji. */
+export const storable = (text) => text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');

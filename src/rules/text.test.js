@@ -1,4 +1,4 @@
-import {countCharacters, fitsLimit} from './text.js';
+import {countCharacters, fitsLimit, storable} from './text.js';
 
 test.each(['a', 'e\u0301', '👍🏽', '👩‍👩‍👧', '🇯🇵', '\r\n'])(
   '%j is one character',
@@ -8,3 +8,7 @@ test.each(['a', 'e\u0301', '👍🏽', '👩‍👩‍👧', '🇯🇵', '\r\n']
     expect(fitsLimit(character.repeat(281), 280)).toBe(false);
   },
 );
+
+test('a NUL or half an emoji is marked, and the text around it kept', () => {
+  expect(storable('a\0b👍\ud83d')).toBe('a\ufffdb👍\ufffd');
+});

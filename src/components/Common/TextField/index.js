@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {gap, size, themedStyles, type, useColors} from '../../../assets/styles';
-import {countCharacters} from '../../../rules/text';
+import {countCharacters, storable} from '../../../rules/text';
 import {MOST_TEXT_SCALE} from '../../../variables/limits';
 import Copy from '../Copy';
 import Live from '../Live';
@@ -58,7 +58,7 @@ export default function TextField({
         aria-label={label}
         aria-invalid={Boolean(problem)}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(storable(text))}
         multiline={multiline}
         maxFontSizeMultiplier={MOST_TEXT_SCALE}
         placeholderTextColor={colors.muted}
