@@ -1,14 +1,19 @@
-import {sum} from './lists.js';
+import {roundParts, sum} from './lists.js';
 
 const DEEPEST_FIRST = ['deep', 'light', 'rem', 'unspecified'];
 
 /** The kinds of sleep in a night, each with its minutes and its share. */
 export function sleepParts({stages, asleepMin}) {
   const minutesOf = stages ?? {unspecified: asleepMin};
-  return DEEPEST_FIRST.filter((part) => minutesOf[part] > 0).map((part) => ({
+  const parts = DEEPEST_FIRST.filter((part) => minutesOf[part] > 0);
+  const percents = roundParts(
+    parts.map((part) => (100 * minutesOf[part]) / asleepMin),
+    Math.round,
+  );
+  return parts.map((part, index) => ({
     part,
     minutes: minutesOf[part],
-    percent: Math.round((100 * minutesOf[part]) / asleepMin),
+    percent: percents[index],
   }));
 }
 

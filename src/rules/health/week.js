@@ -60,7 +60,10 @@ export function healthWeek(samples, weekStart, {today, nowMs}) {
   const days = weekUntil(weekStart, newest > today ? newest : today);
   const trendDays = daysFrom(trendStartMs(days), TREND_DAYS);
   const nights = days.map(nightOn);
-  const latest = days.findLast((date) => recorded.has(date));
+  // A nap, or a heart rate from after midnight, does not displace the last real night.
+  const latest =
+    nights.findLast(({course}) => course)?.date ??
+    days.findLast((date) => recorded.has(date));
   return {
     weekStart,
     isPast: days.at(-1) < today,

@@ -54,7 +54,7 @@ export default {
   nights: 'Night by night',
   trends: 'Four weeks',
   trendsHint:
-    '{{days}}. The shaded band is your own usual range: it holds about 8 in 10 of these nights.',
+    '{{days}}. A shaded band is your own usual range: it holds about 8 in 10 of these nights.',
   nightName: {
     night: '{{eve}}–{{day}}',
     day: '{{day}}, daytime',
@@ -83,10 +83,12 @@ export default {
     nap: 'Nap',
   },
   asleep: 'Asleep',
-  awakeFor: 'Awake {{time}}',
+  awakeFor: 'Awake in bed {{time}}',
   stages: 'Stages',
   fellAsleep: 'Fell asleep',
   woke: 'Woke',
+  recordedFrom: 'Recorded from',
+  recordedUntil: 'Recorded until',
   wentToBed: 'Went to bed',
   gotUp: 'Got up',
   clockForward: 'The clock went forward {{time}} meanwhile.',

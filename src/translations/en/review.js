@@ -6,6 +6,7 @@ export default {
   earlier: 'Previous week',
   later: 'Next week',
   empty: 'No breaks recorded this week.',
+  emptyThen: 'No breaks recorded that week.',
   emptyHint:
     'Any break that you take is counted here, whether you finish it or not.',
   breaks_one: '1 break',

@@ -1,8 +1,9 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import FailureNote from '../../../../components/Common/FailureNote';
 import useAttempt from '../../../../hook/useAttempt';
+import useOnShow from '../../../../hook/useOnShow';
 import {readHeartCurve} from '../../../../store/health/nights';
 import Caption from './Caption';
 import HeartCurve from './HeartCurve';
@@ -21,9 +22,7 @@ export default function HeartRate({course: {fromMs, toMs, marks}}) {
       ),
     [attempt, fromMs, toMs],
   );
-  useEffect(() => {
-    read();
-  }, [read]);
+  useOnShow(read);
 
   return (
     <View>

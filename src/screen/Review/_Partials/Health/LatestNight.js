@@ -28,6 +28,10 @@ export default function LatestNight({
       label: t('health.parts.inBed'),
       value: durationText(night.inBedMin),
     },
+    night.kind === 'napOnly' && {
+      label: t('health.parts.nap'),
+      value: durationText(night.napMin),
+    },
   ].filter(Boolean);
   const about = joinWords(
     course && spanText(course),

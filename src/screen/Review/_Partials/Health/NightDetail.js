@@ -20,9 +20,17 @@ const styles = StyleSheet.create({
   detail: {gap: gap.small, paddingBottom: gap.medium},
 });
 
+// Where a recording stops is not when its wearer woke.
+const ENDS = {
+  whole: ['fellAsleep', 'woke'],
+  partial: ['recordedFrom', 'recordedUntil'],
+  inBedOnly: ['wentToBed', 'gotUp'],
+};
+
 export default function NightDetail({night}) {
   const {t} = useTranslation();
   const {course, naps, sources} = night;
+  const [from, until] = ENDS[night.kind] ?? [];
   const slept = night.asleepMin !== null;
   return (
     <View style={styles.detail}>
@@ -34,11 +42,11 @@ export default function NightDetail({night}) {
           <Facts
             facts={[
               {
-                label: t(slept ? 'health.fellAsleep' : 'health.wentToBed'),
+                label: t(`health.${from}`),
                 value: clockText(course.start),
               },
               {
-                label: t(slept ? 'health.woke' : 'health.gotUp'),
+                label: t(`health.${until}`),
                 value: clockText(course.end),
               },
               {

@@ -66,8 +66,8 @@ export default function TrendChart({
                     {
                       y1: usual[0] / unit,
                       y2: usual[1] / unit,
-                      color: colors.tint,
-                      opacity: 1,
+                      color: colors.primary,
+                      opacity: 0.24,
                     },
                   ]
                 : []

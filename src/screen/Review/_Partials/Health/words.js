@@ -27,11 +27,13 @@ export const spanText = ({start, end}) =>
 export const dateText = (date) => formatDay(date, 'd LLL');
 
 /** "Sun–Mon", or the one day for sleep that lay within it. */
-export const nightName = ({date, course}, pattern = 'ccc') =>
-  t(`health.nightName.${course?.timeOfDay ?? 'night'}`, {
-    eve: formatDay(addDays(date, -1), 'ccc'),
-    day: formatDay(date, pattern),
-  });
+export const nightName = ({date, course, kind}, pattern = 'ccc') =>
+  kind === 'napOnly'
+    ? formatDay(date, pattern)
+    : t(`health.nightName.${course?.timeOfDay ?? 'night'}`, {
+        eve: formatDay(addDays(date, -1), 'ccc'),
+        day: formatDay(date, pattern),
+      });
 
 export const isNamedKind = ({kind}) => kind !== 'whole' && kind !== 'missing';
 
