@@ -16,7 +16,7 @@ async function openAskAi(app) {
   };
 }
 
-test('nothing is sent before Send, the body is the preview, and offline is said', async ({
+test('check 8: nothing is sent before Send, the body is the preview, and offline is said', async ({
   app,
   context,
   baseURL,

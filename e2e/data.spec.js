@@ -9,7 +9,7 @@ const SAMPLE = readFileSync(
   new URL('../test/fixtures/export-v1.json', import.meta.url),
 );
 
-test('an export holds every record, and brings them back after "Delete all data"', async ({
+test('check 12: an export holds every record, and brings them back after "Delete all data"', async ({
   app,
   page,
 }) => {

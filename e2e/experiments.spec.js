@@ -39,7 +39,10 @@ async function swipeLeft(element) {
   await mouse.up();
 }
 
-test('skipping the reflection starts the player', async ({app, page}) => {
+test('check 5: skipping the reflection starts the player', async ({
+  app,
+  page,
+}) => {
   await app.begin();
   await reachConcern(app);
   await app.choose(PRESET);
@@ -53,7 +56,7 @@ test('skipping the reflection starts the player', async ({app, page}) => {
   ).toEqual([{concern: PRESET, state: 'skippedReflection', status: 'running'}]);
 });
 
-test('an unclear outcome is counted in Review, and its words come back as typed', async ({
+test('check 6: an unclear outcome is counted in Review, and its words come back as typed', async ({
   app,
   page,
 }) => {
@@ -83,7 +86,7 @@ test('an unclear outcome is counted in Review, and its words come back as typed'
   ]);
 });
 
-test('swiping deletes one experiment, down to its bytes, and keeps its break', async ({
+test('check 7: swiping deletes one experiment, down to its bytes, and keeps its break', async ({
   app,
   page,
 }) => {

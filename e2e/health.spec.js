@@ -4,7 +4,7 @@ import {allowHealth, HEALTH_MARKS, nightRow} from './support/health.js';
 import {expect, test} from './support/index.js';
 import {storedFiles} from './support/storage.js';
 
-test('with health access denied, Review has no panel and breaks still work', async ({
+test('check 11: with health access denied, Review has no panel and breaks still work', async ({
   app,
   page,
 }) => {

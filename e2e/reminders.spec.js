@@ -36,7 +36,7 @@ test('a reminder arrives, and a tap opens its action ready to start', async ({
   await expect(app.button('Start')).toBeVisible();
 });
 
-test("no reminder arrives once today's plan is paused, and tomorrow's does", async ({
+test("check 9: no reminder arrives once today's plan is paused, and tomorrow's does", async ({
   app,
   page,
 }) => {

@@ -3,7 +3,7 @@ import {tour} from './support/access.js';
 import {expect, test} from './support/index.js';
 import {importFile} from './support/records.js';
 
-test('three breaks ended early bring the shorten hint, and no streak', async ({
+test('check 10: three breaks ended early bring the shorten hint, and no streak', async ({
   app,
   page,
 }) => {

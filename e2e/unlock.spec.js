@@ -3,7 +3,7 @@ import {expect, test} from './support/index.js';
 import {storedRows} from './support/storage.js';
 import {unlock} from './support/unlock.js';
 
-test('acceptance 2: a locked duration opens Unlock and starts no session', async ({
+test('check 2: a locked duration opens Unlock and starts no session', async ({
   app,
   page,
 }) => {
@@ -50,4 +50,19 @@ tour('the unlock', async (app, check) => {
   await buy('cancelled', 'You were not charged');
   await buy('failed', 'The purchase failed');
   await buy('purchased', 'Unlocked. Thank you.');
+});
+
+test('the browser’s Back returns from Unlock and Ask AI to Now', async ({
+  app,
+  page,
+}) => {
+  await app.begin();
+  await app.choose('15 min');
+  await app.button('Unlock').waitFor();
+  await page.goBack();
+  await app.press('Suggest');
+  await app.press('Ask AI');
+  await app.button('Sign in').waitFor();
+  await page.goBack();
+  await expect(app.button('Another')).toBeVisible();
 });

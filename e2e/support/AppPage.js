@@ -5,7 +5,7 @@ export const PHONE = {
 };
 
 /** A Wednesday morning. */
-export const USUAL_TIME = '2027-01-13T10:00:00+01:00';
+const USUAL_TIME = '2027-01-13T10:00:00+01:00';
 
 /** The app as a user meets it, for the browser flows and the benchmarks. */
 export class AppPage {

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -7,6 +6,7 @@ import Copy from '../../components/Common/Copy';
 import deferred from '../../components/Common/deferred';
 import Note from '../../components/Common/Note';
 import Page from '../../components/Common/Page';
+import useLeave from '../../hook/useLeave';
 import {selectAccount, selectSignedIn} from '../../store/account/slice';
 import Question from './_Partials/Question';
 
@@ -14,14 +14,14 @@ const Exchange = deferred(() => import('./_Partials/Exchange'));
 
 export default function AskAi() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const scroller = useRef(null);
   const signedIn = useSelector(selectSignedIn);
   const failure = useSelector((state) => selectAccount(state).failure);
   return (
     <Page
       title={t('now.askAi')}
-      onBack={() => navigation.goBack()}
+      onBack={leave}
       footer={
         <Copy variant="caption" tone="muted" centred>
           {t('askAi.notForEmergencies')}

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -6,6 +5,7 @@ import Copy from '../../components/Common/Copy';
 import Page from '../../components/Common/Page';
 import PurchaseNote from '../../components/Common/PurchaseNote';
 import PushButton from '../../components/Common/PushButton';
+import useLeave from '../../hook/useLeave';
 import usePurchase from '../../hook/usePurchase';
 import {selectUnlocked} from '../../store/billing/slice';
 import Included from './_Partials/Included';
@@ -13,7 +13,7 @@ import Terms from './_Partials/Terms';
 
 export default function Unlock() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const unlocked = useSelector(selectUnlocked);
   const purchase = usePurchase();
   const scroll = useRef(null);
@@ -27,7 +27,7 @@ export default function Unlock() {
       <PushButton
         label={t(unlocked ? 'unlock.continue' : 'unlock.buy')}
         busy={purchase.buying}
-        onPress={unlocked ? navigation.goBack : purchase.buy}
+        onPress={unlocked ? leave : purchase.buy}
       />
       {!unlocked && (
         <PushButton
@@ -43,7 +43,7 @@ export default function Unlock() {
   return (
     <Page
       title={t('unlock.title')}
-      onBack={navigation.goBack}
+      onBack={leave}
       scrollRef={scroll}
       footer={buttons}>
       <PurchaseNote purchase={purchase} />

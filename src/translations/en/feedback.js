@@ -10,9 +10,9 @@ export default {
   noteHint: 'Optional. It stays on this device.',
   skip: 'Skip',
   leave: {
-    title: 'Leave without saving your note?',
-    stay: 'Keep writing',
-    discard: 'Discard it',
+    title: 'Leave without saving?',
+    stay: 'Stay here',
+    discard: 'Leave',
   },
   failure: {
     empty: 'Choose a feeling to save, or press Skip.',

@@ -31,7 +31,7 @@ export default function Form() {
   const skip = () => attempt(skipFeedback());
   const options = (values, group) =>
     values.map((value) => ({value, label: t(`common.${group}.${value}`)}));
-  useBack(() => (hasNote ? setAsking(true) : skip()));
+  useBack(() => (feeling ? setAsking(true) : skip()));
 
   return (
     <Page

@@ -6,7 +6,10 @@ import Copy from '../../../components/Common/Copy';
 import FailureNote from '../../../components/Common/FailureNote';
 import PushButton from '../../../components/Common/PushButton';
 import useAttempt from '../../../hook/useAttempt';
-import {selectNotificationsWork} from '../../../store/reminders/slice';
+import {
+  selectDenied,
+  selectNotificationsWork,
+} from '../../../store/reminders/slice';
 import {switchNotifications} from '../../../store/reminders/thunks';
 import {changeSettings} from '../../../store/settings/thunks';
 
@@ -16,6 +19,7 @@ export default function LockedPhoneNote() {
   const dispatch = useDispatch();
   const {attempt, failure} = useAttempt();
   const working = useSelector(selectNotificationsWork);
+  const denied = useSelector(selectDenied);
   const [seenBefore] = useState(
     useSelector((state) => state.settings.lockedPhoneNoteSeen),
   );
@@ -36,7 +40,9 @@ export default function LockedPhoneNote() {
         <PushButton
           kind="quiet"
           icon="bell-outline"
-          label={t('reminders.lockedPhone.turnOn')}
+          label={t(
+            denied ? 'reminders.main.denied' : 'reminders.lockedPhone.turnOn',
+          )}
           onPress={() => attempt(switchNotifications(true))}
         />
         <FailureNote failure={failure} />

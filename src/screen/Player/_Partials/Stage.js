@@ -6,13 +6,14 @@ import {useSelector} from 'react-redux';
 import {gap} from '../../../assets/styles';
 import Copy from '../../../components/Common/Copy';
 import {textScale} from '../../../services/textSize';
+import {selectUnlocked} from '../../../store/billing/slice';
 import {selectCue, selectPlan} from '../../../store/session/selectors';
 import Dial from './Dial';
 import PhaseNames from './PhaseNames';
 
 const RING = {least: 104, most: 250};
 // What the rest of the player needs of the screen's height, at the usual text size.
-const OTHER_HEIGHT = 440;
+const OTHER_HEIGHT = {free: 440, withSounds: 494};
 
 const styles = StyleSheet.create({
   stage: {flexGrow: 1, justifyContent: 'space-evenly', gap: gap.small},
@@ -27,8 +28,10 @@ function Stage() {
   const plan = useSelector(selectPlan);
   const stepIndex = useSelector((state) => selectCue(state)?.stepIndex);
   const {top, bottom} = useSafeAreaInsets();
+  const others =
+    OTHER_HEIGHT[useSelector(selectUnlocked) ? 'withSounds' : 'free'];
   const room =
-    useWindowDimensions().height - top - bottom - OTHER_HEIGHT * textScale();
+    useWindowDimensions().height - top - bottom - others * textScale();
   const roomy = room >= RING.most;
   const {text, phase} = plan[stepIndex];
   const dial = (

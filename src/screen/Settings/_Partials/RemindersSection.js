@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Note from '../../../components/Common/Note';
@@ -16,6 +17,12 @@ export default function RemindersSection() {
   const reminders = useSelector(selectReminders);
   const working = useSelector(selectNotificationsWork);
   const [editing, setEditing] = useState(null);
+  // A tapped reminder leads to Now, which the sheet would cover.
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('blur', () => setEditing(null)),
+    [navigation],
+  );
   return (
     <Panel title={t('reminders.title')}>
       <MainSwitch />

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import Glyph from '../../../components/Common/Glyph';
-import Note from '../../../components/Common/Note';
 import Panel from '../../../components/Common/Panel';
 import RowLabel from '../../../components/Common/RowLabel';
 import {ACTIONS} from '../../../content/catalogue';
@@ -28,7 +27,6 @@ export default function Included() {
           />
         </View>
       ))}
-      <Note text={t('unlock.noAi')} />
     </Panel>
   );
 }

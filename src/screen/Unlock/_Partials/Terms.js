@@ -18,6 +18,7 @@ export default function Terms() {
           <Copy>{t('unlock.once')}</Copy>
         </>
       )}
+      <Copy>{t('unlock.noAi')}</Copy>
       <TestPurchaseLine />
     </Panel>
   );
