@@ -10,17 +10,22 @@ import {explain} from '../rules/failure';
 export default function useAttempt({overlap = false} = {}) {
   const dispatch = useDispatch();
   const running = useRef(false);
+  const begun = useRef(0);
   const [failure, setFailure] = useState(null);
   const attempt = useCallback(
     async (thunk) => {
       if (running.current && !overlap) {
         return false;
       }
+      const turn = ++begun.current;
       running.current = true;
       setFailure(null);
       try {
         await dispatch(thunk);
-        setFailure(null);
+        // A success makes up for an earlier failure, but not for a later one.
+        if (turn === begun.current) {
+          setFailure(null);
+        }
         return true;
       } catch (error) {
         setFailure(explain(error));
