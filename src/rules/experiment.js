@@ -33,13 +33,6 @@ export const blankExperiment = (id, nowMs) => ({
   updatedAt: nowMs,
 });
 
-/** Always newer than before, even if the clock was set back. */
-export const revised = (experiment, change, nowMs) => ({
-  ...experiment,
-  ...change,
-  updatedAt: Math.max(nowMs, experiment.updatedAt + 1),
-});
-
 export const isUnfinished = (experiment) =>
   ['draft', 'running'].includes(experiment?.state);
 

@@ -1,13 +1,9 @@
 import pLimit from 'p-limit';
 import {write} from '../../database/connection';
 import {findExperiment, saveExperiment} from '../../database/experiments';
-import {
-  fittingPart,
-  isWritten,
-  overlongFields,
-  revised,
-} from '../../rules/experiment';
+import {fittingPart, isWritten, overlongFields} from '../../rules/experiment';
 import {Failure} from '../../rules/failure';
+import {revised} from '../../rules/revision';
 import {TEXT_LIMITS} from '../../variables/limits';
 import {SCREENS, TABS} from '../../variables/routes';
 import {screenRequested} from '../app/slice';

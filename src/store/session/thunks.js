@@ -7,6 +7,7 @@ import {
   saveStartedSession,
 } from '../../database/sessions';
 import {Failure} from '../../rules/failure';
+import {revised} from '../../rules/revision';
 import {
   begin,
   catchUp,
@@ -84,11 +85,6 @@ export const startBreak =
       return session;
     });
 
-const stamped = (session, nowMs) => ({
-  ...session,
-  updatedAt: Math.max(nowMs, session.updatedAt + 1),
-});
-
 /** Stores a change to the active break, then shows it. A break that has run out completes instead. */
 const changeBreak = (change) => (dispatch, getState) =>
   inTurn(async () => {
@@ -102,7 +98,7 @@ const changeBreak = (change) => (dispatch, getState) =>
     if (after === before) {
       return;
     }
-    const session = stamped(after, nowMs);
+    const session = revised(before, after, nowMs);
     await write((db) => saveSession(db, session));
     dispatch(sessionStored({session, nowMs}));
     if (!isActive(session)) {
@@ -148,7 +144,7 @@ export const recoverSession = () => async (dispatch) => {
   const nowMs = Date.now();
   let session = catchUp(stored, nowMs);
   if (session !== stored) {
-    session = stamped(session, nowMs);
+    session = revised(stored, session, nowMs);
     // A full disk must not lock the user out: the clock tries again and says why.
     await write((db) => saveSession(db, session)).catch(() => {
       session = stored;
