@@ -1,4 +1,5 @@
 import {createAction} from '@reduxjs/toolkit';
+import {selectReady, selectToday} from './app/slice';
 
 // What one domain tells the others, without knowing who listens.
 
@@ -29,3 +30,7 @@ export const wrote =
   (action) =>
     recordsChanged.match(action) &&
     action.payload.some((table) => tables.includes(table));
+
+/** A listener predicate: the day changed, other than by start-up first reading it. */
+export const dayTurned = (action, state, before) =>
+  selectReady(state) && selectToday(state) !== selectToday(before);

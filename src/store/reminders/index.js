@@ -1,7 +1,7 @@
 import {withdrawAll} from '../../services/notifications';
-import {selectReady, selectToday, selectZone} from '../app/slice';
+import {selectReady, selectZone} from '../app/slice';
 import {selectUnlocked} from '../billing/slice';
-import {appReturned, changed, wrote} from '../events';
+import {appReturned, changed, dayTurned, wrote} from '../events';
 import {replan, replanIfUsed} from './replan';
 import {changeSchedule} from './scheduler';
 import {reducer, selectDenied, selectNotificationsWork} from './slice';
@@ -13,8 +13,6 @@ const groundsMoved = changed(
   selectZone,
 );
 const recordsMoved = wrote('reminders', 'planPauses', 'decisions');
-// A corrected clock can turn the day back, to one whose pause was not loaded.
-const dayTurned = changed(selectToday);
 
 export default {
   reducer,
@@ -24,9 +22,9 @@ export default {
   erase: () => () => changeSchedule(withdrawAll),
   listen(listen) {
     listen({
+      // A corrected clock can turn the day back, to one whose pause was not loaded.
       predicate: (action, state, before) =>
-        recordsMoved(action) ||
-        (selectReady(state) && dayTurned(action, state, before)),
+        recordsMoved(action) || dayTurned(action, state, before),
       async effect(action, {dispatch}) {
         await dispatch(loadWishes());
         await dispatch(replanIfUsed());

@@ -1,10 +1,8 @@
-import {selectReady, selectToday} from '../app/slice';
-import {changed, wrote} from '../events';
+import {dayTurned, wrote} from '../events';
 import {reducer} from './slice';
 import {loadGrounds} from './thunks';
 
 const recordsMoved = wrote('sessions', 'feedback', 'decisions');
-const dayTurned = changed(selectToday);
 
 export default {
   reducer,
@@ -12,8 +10,7 @@ export default {
   listen: (listen) =>
     listen({
       predicate: (action, state, before) =>
-        selectReady(state) &&
-        (recordsMoved(action) || dayTurned(action, state, before)),
+        recordsMoved(action) || dayTurned(action, state, before),
       effect: (action, {dispatch}) => dispatch(loadGrounds()),
     }),
 };

@@ -6,13 +6,12 @@ import FailureNote from '../../../../components/Common/FailureNote';
 import HealthSettingsNote from '../../../../components/Common/HealthSettingsNote';
 import Panel from '../../../../components/Common/Panel';
 import useOnShow from '../../../../hook/useOnShow';
-import {selectForeground, selectToday} from '../../../../store/app/slice';
-import {appReturned, changed} from '../../../../store/events';
+import {selectForeground} from '../../../../store/app/slice';
+import {appReturned, dayTurned} from '../../../../store/events';
 import {loadHealthWeek} from '../../../../store/health/nights';
 import {selectHealth} from '../../../../store/health/slice';
 import Week from './Week';
 
-const dayTurned = changed(selectToday);
 const mayHaveNewNights = (action, state, before) =>
   appReturned.match(action) ||
   (selectForeground(state) && dayTurned(action, state, before));
