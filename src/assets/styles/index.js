@@ -1,6 +1,6 @@
 import {useTheme} from '@rneui/themed/dist/config/ThemeProvider';
 import {StyleSheet} from 'react-native';
-import {gap} from './tokens';
+import {gap, size} from './tokens';
 
 export * from './tokens';
 
@@ -23,6 +23,7 @@ export const layout = StyleSheet.create({
   grow: {flexGrow: 1},
   shrink: {flexShrink: 1, minWidth: 0},
   centre: {alignItems: 'center', justifyContent: 'center'},
+  column: {width: '100%', maxWidth: size.column, alignSelf: 'center'},
   stack: {gap: gap.small},
   row: {flexDirection: 'row', alignItems: 'center', gap: gap.small},
   wrap: {

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
-import {gap, size, themedStyles} from '../../assets/styles';
+import {gap, layout, size, themedStyles} from '../../assets/styles';
 import {TABS} from '../../variables/routes';
 import Copy from '../Common/Copy';
 import Glyph from '../Common/Glyph';
@@ -31,9 +31,7 @@ const useStyles = themedStyles((colors) => ({
   },
   tabs: {
     flexDirection: 'row',
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
+    ...layout.column,
   },
   tab: {
     flexGrow: 1,

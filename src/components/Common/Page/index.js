@@ -19,9 +19,7 @@ const useStyles = themedStyles((colors) => ({
   header: {borderBottomWidth: size.hairline},
   footer: {borderTopWidth: size.hairline},
   column: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
+    ...layout.column,
     paddingHorizontal: gap.medium,
   },
   titleRow: {

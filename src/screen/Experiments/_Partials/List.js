@@ -2,16 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {gap, size} from '../../../assets/styles';
+import {gap, layout} from '../../../assets/styles';
 import DeleteQuestion from '../../../components/Common/DeleteQuestion';
 import {removeExperiment} from '../../../store/experiments/list';
 import Entry from './Entry';
 
 const styles = StyleSheet.create({
   column: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
+    ...layout.column,
     gap: gap.small,
     padding: gap.medium,
   },
